@@ -1,0 +1,24 @@
+import { expect, test } from 'vitest';
+import { findStationGroup, getStationName, isSameStation } from '../../src';
+import { network } from '../../test/network-fixture';
+
+test('the group of a two-level station has the codes and lines of both levels', () => {
+  expect(findStationGroup(network, 'C01')).toEqual({
+    id: 'A01',
+    name: 'Metro Center',
+    stationIds: ['A01', 'C01'],
+    lineIds: ['RD', 'OR', 'BL', 'SV'],
+  });
+});
+
+test('the two codes of a two-level station are the same station', () => {
+  expect(isSameStation(network, 'A01', 'C01')).toBe(true);
+});
+
+test('adjacent stations are not the same station', () => {
+  expect(isSameStation(network, 'A01', 'A02')).toBe(false);
+});
+
+test('an unknown station is named by its code', () => {
+  expect(getStationName(network, 'Z99')).toBe('Z99');
+});
