@@ -1,0 +1,4 @@
+import * as z from 'zod';
+
+export const trackingStateSchema = z.object({});
+export type TrackingState = z.infer<typeof trackingStateSchema>;
