@@ -1,0 +1,39 @@
+import * as z from 'zod';
+
+/** Android 13+ reports `denied`, not `undetermined`, before the first request. */
+export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
+
+/** `prompts` ask the rider to leave the train, so they are time-sensitive. Each is also an Android channel. */
+export type NotificationChannel = 'prompts' | 'progress' | 'alerts';
+
+/** What a tap opens. It is stored by the operating system, possibly by an older build, so it is validated on return. */
+export const notificationTargetSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('session') }),
+  z.object({ kind: z.literal('favorite'), tripId: z.string() }),
+]);
+export type NotificationTarget = z.infer<typeof notificationTargetSchema>;
+
+export interface LocalNotification {
+  id: string;
+  title: string;
+  body: string;
+  channel: NotificationChannel;
+  target: NotificationTarget;
+  /** On the device's clock, not the server's. `null` presents the notification now. */
+  triggerTime: number | null;
+}
+
+/** The operating system's notification service. Every notification is decided on the phone and delivered locally. */
+export interface PushGateway {
+  /** Resolves to the push token, or to `null` if the device has none. May stay pending while offline. */
+  register(deviceId: string): Promise<string | null>;
+  /** Calls `handler` for each tapped notification, including one that launched the app. Returns an unsubscriber. */
+  onMessage(handler: (target: NotificationTarget) => void): () => void;
+  /** Replaces any pending notification with the same `id`. */
+  schedule(notification: LocalNotification): Promise<void>;
+  /** Resolves to whether the notification was still pending. A delivered notification stays in the tray. */
+  cancelNotification(id: string): Promise<boolean>;
+  getPermissionStatus(): Promise<PermissionStatus>;
+  /** Shows the system dialog, unless the rider has already given a final answer. */
+  requestPermission(): Promise<PermissionStatus>;
+}
