@@ -1,0 +1,37 @@
+import type { Network, Outage, StationGroup } from '@pylon/core';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { LineBadgeList } from '@/components/ui/LineBadgeList';
+import { ListRow } from '@/components/ui/ListRow';
+import { SPACING } from '@/constants/theme';
+import { formatLineNames } from '@/utils/format-lines';
+import { formatOutageSummary } from '@/utils/format-outages';
+import { joinLabelParts } from '@/utils/format-text';
+import { OutagePill } from './OutagePill';
+
+interface StationRowProps {
+  network: Network;
+  station: StationGroup;
+  /** The outages at `station`. */
+  outages: Outage[];
+  onPress: (station: StationGroup) => void;
+}
+
+export function StationRow({ network, station, outages, onPress }: StationRowProps): ReactElement {
+  const label = joinLabelParts([station.name, formatLineNames(network, station.lineIds), formatOutageSummary(outages)]);
+  return (
+    <ListRow accessibilityLabel={label} onPress={() => onPress(station)} style={styles.row}>
+      <View style={styles.content}>
+        <AppText variant="bodyStrong">{station.name}</AppText>
+        <LineBadgeList network={network} lineIds={station.lineIds} />
+      </View>
+      {outages.length > 0 && <OutagePill outages={outages} />}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: SPACING.md },
+  content: { flex: 1, gap: SPACING.xs },
+});

@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { SPACING } from '@/constants/theme';
+import { AppText } from './AppText';
+import { Countdown } from './Countdown';
+import { ListRow } from './ListRow';
+
+interface CountdownRowProps extends AccessibilityProps {
+  minutes: number | null;
+  isMuted?: boolean;
+  title: string;
+  /** Precedes the title on its line. */
+  badge?: ReactNode;
+  trailing?: ReactNode;
+  /** The lines below the title. */
+  children?: ReactNode;
+  /** Replaces all of the row's content for screen readers. */
+  accessibilityLabel: string;
+  onPress?: () => void;
+}
+
+export function CountdownRow({
+  minutes,
+  isMuted,
+  title,
+  badge,
+  trailing,
+  children,
+  ...rowProps
+}: CountdownRowProps): ReactElement {
+  return (
+    <ListRow {...rowProps}>
+      <Countdown minutes={minutes} isMuted={isMuted} />
+      <View style={styles.content}>
+        <View style={styles.titleLine}>
+          {badge}
+          <AppText variant="rowTitle">{title}</AppText>
+        </View>
+        {children}
+      </View>
+      {trailing}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, gap: SPACING.xs },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+});

@@ -1,0 +1,42 @@
+import { findLine, type Network } from '@pylon/core';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { MAX_FONT_SCALE, RADII } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+import { getReadableTextColor } from '@/utils/contrast';
+import { AppText } from './AppText';
+
+const DEFAULT_DIAMETER = 24;
+const FONT_SIZE_PER_DIAMETER = 11 / DEFAULT_DIAMETER;
+
+interface LineBadgeProps {
+  network: Network;
+  lineId: string;
+  /** A fixed size. By default the badge grows with the system font scale. */
+  diameter?: number;
+}
+
+/** A line's code on its color. The enclosing row names the line in its accessibility label. */
+export function LineBadge({ network, lineId, diameter }: LineBadgeProps): ReactElement {
+  const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const size = diameter ?? DEFAULT_DIAMETER * Math.min(fontScale, MAX_FONT_SCALE);
+  const backgroundColor = findLine(network, lineId)?.color ?? colors.strokeControl;
+  const codeStyle = {
+    color: getReadableTextColor(backgroundColor),
+    fontSize: size * FONT_SIZE_PER_DIAMETER,
+    lineHeight: size,
+  };
+  return (
+    <View style={[styles.badge, { width: size, height: size, backgroundColor }]}>
+      <AppText allowFontScaling={false} style={[styles.code, codeStyle]}>
+        {lineId}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { borderRadius: RADII.full },
+  code: { fontWeight: '700', textAlign: 'center' },
+});

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
+import { SCREEN_GUTTER, SPACING } from '@/constants/theme';
+
+/** A screen's scrolling content, inside the gutter. */
+export function ScreenScrollView({ contentContainerStyle, ...scrollViewProps }: ScrollViewProps): ReactElement {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[screenStyles.content, contentContainerStyle]}
+      {...scrollViewProps}
+    />
+  );
+}
+
+export const screenStyles = StyleSheet.create({
+  /** Also the `contentContainerStyle` of a screen's FlashList. */
+  content: { paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.xxl },
+});

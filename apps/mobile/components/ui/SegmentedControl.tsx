@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { RADII, SPACING } from '@/constants/theme';
+import { createThemedStyles, useThemedStyles } from '@/hooks/useThemedStyles';
+import { AppPressable } from './AppPressable';
+import { AppText } from './AppText';
+
+interface SegmentedControlProps<Value> {
+  accessibilityLabel: string;
+  options: readonly { value: Value; label: string; accessibilityLabel?: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value extends string | number>({
+  accessibilityLabel,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
+  const styles = useThemedStyles(themedStyles);
+  return (
+    <View accessibilityRole="radiogroup" accessibilityLabel={accessibilityLabel} style={styles.control}>
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <AppPressable
+            key={option.value}
+            accessibilityRole="radio"
+            accessibilityLabel={option.accessibilityLabel ?? option.label}
+            aria-checked={isSelected}
+            haptic="selection"
+            onPress={() => onChange(option.value)}
+            style={[styles.option, isSelected && styles.selectedOption]}
+          >
+            <AppText variant="option" color={isSelected ? 'textInverted' : 'textMuted'} style={styles.label}>
+              {option.label}
+            </AppText>
+          </AppPressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const themedStyles = createThemedStyles(({ colors }) => ({
+  control: { flexDirection: 'row', borderRadius: RADII.control, backgroundColor: colors.surfaceControl },
+  // The border insets the selection without reducing the touch target.
+  option: {
+    flex: 1,
+    justifyContent: 'center',
+    padding: SPACING.xs,
+    borderRadius: RADII.control,
+    borderWidth: 3,
+    borderColor: colors.surfaceControl,
+  },
+  selectedOption: { backgroundColor: colors.surfaceInverted },
+  label: { textAlign: 'center' },
+}));
