@@ -1,0 +1,30 @@
+import type { QueryObserverResult } from '@tanstack/react-query';
+import { isClientError } from './api-error';
+
+export type RequestFailure =
+  | { kind: 'offline' }
+  /** A timeout, a 5xx or an invalid response, or the server's own feed is out of date. */
+  | { kind: 'unavailable' }
+  /** A 4xx. `message` is shown to the rider. */
+  | { kind: 'rejected'; message: string };
+
+export type DataStatus = ({ kind: 'loading' | 'live' | 'stale' } | RequestFailure) & {
+  /** When the oldest of the data on screen was observed; `null` if there is none. */
+  observationTime: number | null;
+};
+
+type RequestState = Pick<QueryObserverResult, 'error' | 'failureReason' | 'errorUpdatedAt' | 'dataUpdatedAt'>;
+
+/** Finds the failure of the latest attempt. It is reported while retries continue, and until a request succeeds. */
+export function findRequestFailure(requests: RequestState[], isOnline: boolean): RequestFailure | undefined {
+  const failedRequest = requests.find(
+    ({ error, failureReason, errorUpdatedAt, dataUpdatedAt }) =>
+      failureReason ?? error ?? errorUpdatedAt > dataUpdatedAt
+  );
+  if (!failedRequest) return undefined;
+
+  const error = failedRequest.failureReason ?? failedRequest.error;
+  if (isClientError(error))
+    return { kind: 'rejected', message: error.detail ?? `Request refused (error ${error.status})` };
+  return { kind: isOnline ? 'unavailable' : 'offline' };
+}

@@ -1,0 +1,80 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { StoreApi } from 'zustand/vanilla';
+import { createDeviceStatusStore, type DeviceStatus, type WatchDeviceStatus } from '@/stores/device-status-store';
+import { createFavoritesStore, type FavoritesState } from '@/stores/favorites-store';
+import { createScreenRequestStore, type ScreenRequestState } from '@/stores/screen-request-store';
+import { createSettingsStore, type SettingsState } from '@/stores/settings-store';
+import { createApiClient, type ApiClient } from './api/api-client';
+import type { Queries } from './api/queries';
+import { createServerClock, type ServerClock } from './api/server-clock';
+import { createServerData } from './api/server-data';
+import type { ErrorReporter } from './monitoring/error-reporter';
+import type { KeyValueStorage } from './storage/key-value-storage';
+import { monitorStorage, type MonitoredStorage } from './storage/monitored-storage';
+
+export interface ServiceDependencies {
+  apiUrl: string;
+  storage: KeyValueStorage;
+  errorReporter: ErrorReporter;
+  getDeviceTime: () => number;
+  watchDeviceStatus: WatchDeviceStatus;
+}
+
+/** The state and the I/O of one app instance. Nothing here needs a screen, so background code uses it too. */
+export interface Services {
+  api: ApiClient;
+  clock: ServerClock;
+  errorReporter: ErrorReporter;
+  queries: Queries;
+  queryClient: QueryClient;
+  refreshQueries: () => Promise<void>;
+  riderStorage: MonitoredStorage;
+  deviceStatusStore: StoreApi<DeviceStatus>;
+  favoritesStore: StoreApi<FavoritesState>;
+  screenRequestStore: StoreApi<ScreenRequestState>;
+  settingsStore: StoreApi<SettingsState>;
+  /** Resolves once the stored state is loaded or has failed to load. Never rejects. */
+  hydration: Promise<void>;
+}
+
+export function createServices(dependencies: ServiceDependencies): Services {
+  const { apiUrl, storage, errorReporter, getDeviceTime, watchDeviceStatus } = dependencies;
+  const clock = createServerClock(storage, getDeviceTime);
+  const api = createApiClient({ apiUrl, clock, errorReporter });
+  const riderStorage = monitorStorage(storage);
+  const favoritesStore = createFavoritesStore(riderStorage, clock);
+  const settingsStore = createSettingsStore(riderStorage);
+  const deviceStatusStore = createDeviceStatusStore(watchDeviceStatus);
+  const { restoreQueries, ...serverData } = createServerData({
+    api,
+    storage,
+    listFavorites: () => favoritesStore.getState().favorites,
+  });
+
+  deviceStatusStore.subscribe((status, previousStatus) => {
+    if (status.isOnline && !previousStatus.isOnline) void serverData.refreshQueries();
+  });
+
+  async function hydrateStores(): Promise<void> {
+    await Promise.allSettled([
+      clock.loadOffset(),
+      favoritesStore.getState().loadFavorites(),
+      settingsStore.getState().loadSettings(),
+    ]);
+    // The favorites decide which stored arrivals are kept.
+    await restoreQueries();
+  }
+
+  return {
+    ...serverData,
+    api,
+    clock,
+    errorReporter,
+    riderStorage,
+    deviceStatusStore,
+    favoritesStore,
+    screenRequestStore: createScreenRequestStore(),
+    settingsStore,
+    hydration: hydrateStores(),
+  };
+}
