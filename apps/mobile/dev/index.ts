@@ -1,0 +1,28 @@
+import 'react-native-get-random-values';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import { createApp } from '@/create-app';
+import { createServices } from '@/services/create-services';
+import { DISABLED_ERROR_REPORTER } from '@/services/monitoring/error-reporter';
+import { watchDeviceStatus } from '@/services/platform/device-status';
+import { confirmInBrowser, describeSystemSettings } from './browser-dialogs';
+import { BrowserDateTimeInput } from './BrowserDateTimeInput';
+
+const DEFAULT_API_URL = 'http://localhost:3000';
+
+const services = createServices({
+  apiUrl: process.env.EXPO_PUBLIC_API_URL ?? DEFAULT_API_URL,
+  storage: AsyncStorage,
+  errorReporter: DISABLED_ERROR_REPORTER,
+  getDeviceTime: Date.now,
+  watchDeviceStatus,
+});
+
+registerRootComponent(
+  createApp({
+    ...services,
+    confirmAction: confirmInBrowser,
+    openSystemSettings: describeSystemSettings,
+    DateTimeInput: BrowserDateTimeInput,
+  })
+);

@@ -1,0 +1,64 @@
+import {
+  isStale,
+  MINUTE_MS,
+  SECOND_MS,
+  type Alert,
+  type Arrival,
+  type Leg,
+  type LiveTrain,
+  type Outage,
+  type SegmentPerformance,
+} from '@pylon/core';
+import { SLOW_DATA_LIFETIME_MS } from '@/services/api/queries';
+import { useDependencies } from './useDependencies';
+import { useLiveQueries, type LiveData, type PollingPolicy } from './useLiveQueries';
+import { useNetwork } from './useStaticData';
+import { useSettings } from './useStores';
+
+/** The server and the phone each poll these once a minute, so up to two minutes of age is normal. */
+const MAX_SLOW_DATA_AGE_MS = 3 * MINUTE_MS;
+
+const SLOW_DATA_POLICY: PollingPolicy = {
+  intervalMs: SLOW_DATA_LIFETIME_MS,
+  isStale: (observationTime, currentTime) => currentTime - observationTime > MAX_SLOW_DATA_AGE_MS,
+};
+
+function useTrainDataPolicy(): PollingPolicy {
+  const { settings } = useSettings();
+  return { intervalMs: settings.refreshSeconds * SECOND_MS, isStale };
+}
+
+/** Polls the arrivals of each distinct station among `stationIds`, on both levels of a two-level station. */
+export function useArrivals(stationIds: string[]): LiveData<Arrival> {
+  const { queries } = useDependencies();
+  const network = useNetwork();
+  return useLiveQueries(
+    stationIds.map(stationId => queries.getArrivalsQuery(network, stationId)),
+    useTrainDataPolicy()
+  );
+}
+
+export function useTrains(lineIds: string[]): LiveData<LiveTrain> {
+  const { queries } = useDependencies();
+  const network = useNetwork();
+  return useLiveQueries(
+    lineIds.map(lineId => queries.getTrainsQuery(network, lineId)),
+    useTrainDataPolicy()
+  );
+}
+
+export function useSegments(lineDirections: Pick<Leg, 'lineId' | 'direction'>[]): LiveData<SegmentPerformance> {
+  const { queries } = useDependencies();
+  return useLiveQueries(
+    lineDirections.map(({ lineId, direction }) => queries.getSegmentsQuery(lineId, direction)),
+    SLOW_DATA_POLICY
+  );
+}
+
+export function useOutages(): LiveData<Outage> {
+  return useLiveQueries([useDependencies().queries.outages], SLOW_DATA_POLICY);
+}
+
+export function useAlerts(): LiveData<Alert> {
+  return useLiveQueries([useDependencies().queries.alerts], SLOW_DATA_POLICY);
+}

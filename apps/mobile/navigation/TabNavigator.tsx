@@ -1,0 +1,46 @@
+import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { ICON_SIZES } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+import { HomeScreen } from '@/screens/HomeScreen';
+import type { TabParamList } from './routes';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const TABS: Record<keyof TabParamList, { title: string; icon: IconName; focusedIcon: IconName }> = {
+  Home: { title: 'Home', icon: 'home-outline', focusedIcon: 'home' },
+  HeatMaps: { title: 'Heat Maps', icon: 'speedometer-outline', focusedIcon: 'speedometer' },
+  Stations: { title: 'Stations', icon: 'subway-outline', focusedIcon: 'subway' },
+  Alerts: { title: 'Alerts', icon: 'warning-outline', focusedIcon: 'warning' },
+};
+
+function getTabOptions(name: keyof TabParamList): BottomTabNavigationOptions {
+  const { title, icon, focusedIcon } = TABS[name];
+  return {
+    title,
+    tabBarButtonTestID: `tab-${name}`,
+    tabBarIcon: ({ focused }) => (
+      <Icon
+        name={focused ? focusedIcon : icon}
+        size={ICON_SIZES.header}
+        color={focused ? 'textDefault' : 'textSubtle'}
+      />
+    ),
+  };
+}
+
+export function TabNavigator(): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Tab.Navigator
+      screenOptions={({ route }) => ({
+        ...getTabOptions(route.name),
+        headerShown: false,
+        tabBarInactiveTintColor: colors.textSubtle,
+      })}
+    >
+      <Tab.Screen name="Home" component={HomeScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,40 @@
+import type { Leg, Trip } from '@pylon/core';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Home: undefined;
+  /** `leg` selects the line and the direction, and is marked on the strip. */
+  HeatMaps: { leg?: Leg } | undefined;
+  Stations: undefined;
+  Alerts: undefined;
+};
+
+export type StackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList>;
+  PlanTrip: undefined;
+  Arrivals: { trip: Trip };
+  /** With a `trip`, the choice starts tracking it. Without one, it corrects the active session. */
+  ChooseTrain: { trip: Trip } | undefined;
+  TripTracker: undefined;
+  StationDetail: { stationId: string };
+  EditFavorites: undefined;
+  Settings: undefined;
+};
+
+export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<StackParamList, Name>;
+
+export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, Name>,
+  StackScreenProps<'Tabs'>
+>;
+
+// React Navigation's documented way to type `useNavigation`.
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackParamList {}
+  }
+}
