@@ -3,7 +3,9 @@ import type {
   NotificationTarget,
   PermissionStatus,
   PushGateway,
-} from '../services/notifications/push-gateway';
+} from '@/services/notifications/push-gateway';
+
+type PendingNotification = LocalNotification & { triggerTime: number };
 
 /**
  * Stands in for the operating system's notification service. Like that service it outlives the app: to simulate a
@@ -15,13 +17,13 @@ export interface FakePushGateway extends PushGateway {
   pushToken: string | null;
   /** Every notification shown to the rider, oldest first. */
   readonly deliveredNotifications: LocalNotification[];
-  listPendingNotifications(): LocalNotification[];
+  listPendingNotifications: () => PendingNotification[];
   /** Delivers the pending notifications that are due at `deviceTime`. Until this is called, they are late. */
-  deliverDueNotifications(deviceTime?: number): void;
+  deliverDueNotifications: (deviceTime?: number) => void;
   /** Delivers `notification` now, whatever its trigger time. */
-  fireNotification(notification: LocalNotification): void;
+  fireNotification: (notification: LocalNotification) => void;
   /** With no subscriber, the tap is kept for the next one, like a tap that launches the app. */
-  tapNotification(notification: Pick<LocalNotification, 'target'>): void;
+  tapNotification: (notification: Pick<LocalNotification, 'target'>) => void;
 }
 
 interface FakePushGatewayOptions {
@@ -33,11 +35,11 @@ export function createFakePushGateway({
   permissionStatus = 'undetermined',
   onDeliver,
 }: FakePushGatewayOptions = {}): FakePushGateway {
-  const pendingById = new Map<string, LocalNotification & { triggerTime: number }>();
+  const pendingById = new Map<string, PendingNotification>();
   const tapHandlers = new Set<(target: NotificationTarget) => void>();
   let launchTarget: NotificationTarget | undefined;
 
-  function listPendingNotifications(): (LocalNotification & { triggerTime: number })[] {
+  function listPendingNotifications(): PendingNotification[] {
     return [...pendingById.values()].sort((first, second) => first.triggerTime - second.triggerTime);
   }
 

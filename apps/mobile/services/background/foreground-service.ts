@@ -9,6 +9,6 @@ export interface OngoingNotification {
  */
 export interface ForegroundService {
   /** Starts the service if the system allows that now, and shows `notification` for as long as it runs. */
-  show(notification: OngoingNotification): Promise<void>;
-  stop(): Promise<void>;
+  show: (notification: OngoingNotification) => Promise<void>;
+  stop: () => Promise<void>;
 }
