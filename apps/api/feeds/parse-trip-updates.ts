@@ -1,0 +1,84 @@
+import { SECOND_MS } from '@pylon/core';
+import gtfsRealtime from 'gtfs-realtime-bindings';
+import * as z from 'zod';
+import { findPlatformStationId, findRouteLineId, getDirection, getScheduledTripId } from '../gtfs/wmata-ids';
+import { parseRows, type ParsedRows } from './feed-rows';
+import type { StopTimeUpdate, TripUpdate } from './operator-feed';
+
+const { FeedMessage, TripUpdate: TripUpdateMessage } = gtfsRealtime.transit_realtime;
+
+const NON_REVENUE_ROUTE_ID = 'NR';
+
+/** A real vehicle id is a `TrainId`. A trip with no train yet has a placeholder such as `A1553100`. */
+const TRAIN_ID_PATTERN = /^\d+$/;
+
+const stopTimeEventSchema = z.object({ time: z.int().nonnegative().optional() }).optional();
+
+const stopTimeUpdateSchema = z
+  .object({
+    stopId: z.string().transform(findPlatformStationId).pipe(z.string()),
+    arrival: stopTimeEventSchema,
+    departure: stopTimeEventSchema,
+    scheduleRelationship: z.string().optional(),
+  })
+  .transform(({ stopId: stationId, arrival, departure, scheduleRelationship }): StopTimeUpdate => {
+    const isSkipped = scheduleRelationship === 'SKIPPED';
+    // WMATA writes 0 for a time that it does not know.
+    const seconds = arrival?.time || departure?.time;
+    const hasTime = seconds && !isSkipped && scheduleRelationship !== 'NO_DATA';
+    return { stationId, time: hasTime ? seconds * SECOND_MS : null, isSkipped };
+  });
+
+const tripUpdateSchema = z
+  .object({
+    trip: z.object({
+      tripId: z.string().min(1),
+      routeId: z.string().transform(findRouteLineId).pipe(z.string()),
+      directionId: z.literal([0, 1]).optional(),
+      startTime: z.string().default(''),
+      scheduleRelationship: z.string().default('SCHEDULED'),
+    }),
+    vehicle: z.object({ id: z.string().default('') }).default({ id: '' }),
+    stopTimeUpdate: z.array(stopTimeUpdateSchema).default([]),
+  })
+  .transform(({ trip, vehicle, stopTimeUpdate }): TripUpdate => {
+    // An extra train borrows the `trip_id` of a timetable trip, which still runs and must not be mistaken for it.
+    const idSuffix = ['ADDED', 'DUPLICATED'].includes(trip.scheduleRelationship) ? `+${trip.startTime}` : '';
+    return {
+      tripId: trip.tripId + idSuffix,
+      scheduledTripId: getScheduledTripId(trip.tripId) + idSuffix,
+      lineId: trip.routeId,
+      direction: trip.directionId === undefined ? null : getDirection(trip.directionId),
+      operatorTrainId: TRAIN_ID_PATTERN.test(vehicle.id) ? vehicle.id : null,
+      isCancelled: trip.scheduleRelationship === 'CANCELED',
+      stopTimeUpdates: stopTimeUpdate,
+    };
+  });
+
+/** Parses a GTFS-Realtime message into one update per revenue trip. */
+export function parseTripUpdates(body: Buffer): ParsedRows<TripUpdate> {
+  const { rows, droppedRowCount } = parseRows(decodeRevenueTrips(body), tripUpdateSchema);
+  return { rows: removeRepeatedTrips(rows), droppedRowCount };
+}
+
+/** Returns plain objects, because a decoded message reads an absent field as 0 and a time as a `Long`. */
+function decodeRevenueTrips(body: Buffer): unknown[] {
+  try {
+    return FeedMessage.decode(body).entity.flatMap(({ tripUpdate }) =>
+      tripUpdate && tripUpdate.trip.routeId !== NON_REVENUE_ROUTE_ID
+        ? [TripUpdateMessage.toObject(new TripUpdateMessage(tripUpdate), { longs: Number, enums: String })]
+        : []
+    );
+  } catch (cause) {
+    throw new Error(`Trip updates response of ${body.length} bytes is not valid GTFS-Realtime`, { cause });
+  }
+}
+
+/** Keeps the first update of each trip that names a train, or else its last. */
+function removeRepeatedTrips(updates: TripUpdate[]): TripUpdate[] {
+  const updatesByTripId = new Map<string, TripUpdate>();
+  for (const update of updates) {
+    if (!updatesByTripId.get(update.tripId)?.operatorTrainId) updatesByTripId.set(update.tripId, update);
+  }
+  return [...updatesByTripId.values()];
+}
