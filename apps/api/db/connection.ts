@@ -1,0 +1,40 @@
+import { SECOND_MS } from '@pylon/core';
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+/** Below the app's request timeout of 8 s, so that a rider gets a 503 response when PostgreSQL does not answer. */
+export const DATABASE_TIMEOUT_MS = 5 * SECOND_MS;
+
+const BASE_CONFIG: pg.ClientConfig = { application_name: 'pylon', connectionTimeoutMillis: DATABASE_TIMEOUT_MS };
+
+export async function openConnection(config: pg.ClientConfig): Promise<pg.Client> {
+  const client = new pg.Client({ ...BASE_CONFIG, ...config });
+  // An unhandled 'error' event would end the process. The same failure rejects the current or the next query.
+  client.on('error', () => {});
+  try {
+    await client.connect();
+    return client;
+  } catch (error) {
+    const address = `${client.host}:${client.port}`;
+    throw new Error(`Cannot connect to PostgreSQL at ${address}; start it or correct DATABASE_URL`, { cause: error });
+  }
+}
+
+/** Runs `operation` on a connection of its own, which has no query timeout. */
+export async function withConnection<Result>(
+  databaseUrl: string,
+  operation: (client: pg.Client) => Promise<Result>
+): Promise<Result> {
+  const client = await openConnection({ connectionString: databaseUrl });
+  try {
+    return await operation(client);
+  } finally {
+    await client.end();
+  }
+}
+
+export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({ ...BASE_CONFIG, connectionString: databaseUrl, query_timeout: DATABASE_TIMEOUT_MS });
+  pool.on('error', error => logger.warn({ err: error }, 'Idle PostgreSQL connection failed'));
+  return pool;
+}

@@ -1,0 +1,52 @@
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@pylon/core';
+import type { FeedName } from '../feeds/feed-source';
+import { WmataHttpError } from '../feeds/wmata-feed';
+
+/** Each feed comes after those that it depends on. */
+export const FEED_NAMES: FeedName[] = [
+  'gtfs',
+  'standard-routes',
+  'trip-updates',
+  'train-positions',
+  'incidents',
+  'elevator-incidents',
+];
+
+interface FeedSchedule {
+  /** The delay between the end of a successful poll and the next one. */
+  intervalMs: number;
+  /** For a daily feed, the delay after its first failure. Other feeds retry at `intervalMs`. */
+  retryDelayMs?: number;
+}
+
+export type PollSchedule = Record<FeedName, FeedSchedule>;
+
+/**
+ * At most 24,482 requests a day, so that WMATA's quota of 50,000 holds even if a network partition leaves two pollers.
+ * Each feed has one request in flight at most, so no second has more than 6 of the 10 requests allowed.
+ */
+export const POLL_SCHEDULE: PollSchedule = {
+  gtfs: { intervalMs: DAY_MS, retryDelayMs: 5 * SECOND_MS },
+  'standard-routes': { intervalMs: DAY_MS, retryDelayMs: 5 * SECOND_MS },
+  'trip-updates': { intervalMs: 30 * SECOND_MS },
+  'train-positions': { intervalMs: 5 * SECOND_MS },
+  incidents: { intervalMs: 30 * SECOND_MS },
+  'elevator-incidents': { intervalMs: MINUTE_MS },
+};
+
+/** Bounds how long riders stay without live data after WMATA accepts requests again. */
+const MAX_BACKOFF_MS = 5 * MINUTE_MS;
+
+/** An invalid key, the daily quota and the per-second limit. */
+const REFUSAL_STATUSES = [401, 403, 429];
+
+/** Returns the delay after `failureCount` consecutive failures, the last of which was `error`. */
+export function getRetryDelayMs(schedule: FeedSchedule, failureCount: number, error: unknown): number {
+  const { intervalMs, retryDelayMs } = schedule;
+  const isRefusal = error instanceof WmataHttpError && REFUSAL_STATUSES.includes(error.status);
+  if (!isRefusal && !retryDelayMs) return intervalMs;
+
+  const backoffMs = (retryDelayMs ?? 2 * intervalMs) * 2 ** (failureCount - 1);
+  const requestedDelayMs = isRefusal ? (error.retryAfterMs ?? 0) : 0;
+  return Math.min(Math.max(backoffMs, requestedDelayMs), MAX_BACKOFF_MS);
+}

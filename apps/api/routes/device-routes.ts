@@ -1,0 +1,32 @@
+import { deviceRegistrationSchema } from '@pylon/core';
+import express, { Router } from 'express';
+import type { DeviceRegistry } from '../push/device-registry';
+import { devicePathSchema, parseParameters } from './parameters';
+import { HttpError } from './problem';
+
+/** A registration with the longest token is about 600 bytes. */
+const MAX_BODY_BYTES = 2048;
+
+function throwUnavailableError(cause: unknown): never {
+  throw new HttpError(503, 'Device registration is unavailable', { cause });
+}
+
+/** Registrations are write-only: no route reads one back. */
+export function createDeviceRouter(devices: DeviceRegistry): Router {
+  const router = Router();
+
+  router.put('/devices/:deviceId', express.json({ limit: MAX_BODY_BYTES }), async (request, response) => {
+    const { deviceId } = parseParameters(devicePathSchema, request.params);
+    const registration = parseParameters(deviceRegistrationSchema, request.body);
+    await devices.registerDevice(deviceId, registration).catch(throwUnavailableError);
+    response.status(204).end();
+  });
+
+  router.delete('/devices/:deviceId', async (request, response) => {
+    const { deviceId } = parseParameters(devicePathSchema, request.params);
+    await devices.unregisterDevice(deviceId).catch(throwUnavailableError);
+    response.status(204).end();
+  });
+
+  return router;
+}

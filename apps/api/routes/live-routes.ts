@@ -1,0 +1,73 @@
+import { formatIsoTime, serializeArrival, serializeLiveTrain } from '@pylon/core';
+import { Router, type Response } from 'express';
+import type { Snapshot, SnapshotReader } from '../ingestion/snapshot';
+import type { Forecast } from '../predictions/forecast';
+import { listStationArrivals } from '../predictions/station-arrivals';
+import { createBodyCache, sendBody, type EncodedBody } from './body-cache';
+import { parseQuery, predictionsQuerySchema, segmentsQuerySchema, trainsQuerySchema } from './parameters';
+import { HttpError } from './problem';
+import { requireSnapshot } from './require-snapshot';
+
+/** One poll of the train positions. */
+const MAX_AGE_SECONDS = 5;
+
+/** A feed that was never observed is dated at the Unix epoch, which every client reads as stale. */
+function sendLiveBody(response: Response, body: EncodedBody, observationTime: number | null): void {
+  response.setHeader('Feed-Observed-At', formatIsoTime(observationTime ?? 0));
+  sendBody(response, body, MAX_AGE_SECONDS);
+}
+
+/** Throws instead of returning no trains, because the app reads a missing train as taken out of service. */
+function requireLiveForecast({ forecast, isForecastLive }: Snapshot): Forecast {
+  if (!isForecastLive) throw new HttpError(503, 'Current train positions are unavailable');
+  return forecast;
+}
+
+export function createLiveRouter(findSnapshot: SnapshotReader): Router {
+  const router = Router();
+  const cache = createBodyCache();
+
+  router.get('/predictions', (request, response) => {
+    const snapshot = requireSnapshot(findSnapshot);
+    const { time, forecast } = snapshot;
+    const { network, schedule } = snapshot.staticData;
+    const query = parseQuery(predictionsQuerySchema, request.query, network);
+    const body = cache.getBody(snapshot, `predictions ${query.stationId} ${query.lineId} ${query.toId}`, () =>
+      listStationArrivals({ forecast, network, schedule }, query, time).map(arrival => serializeArrival(arrival, time))
+    );
+    sendLiveBody(response, body, forecast.observationTime);
+  });
+
+  router.get('/trains', (request, response) => {
+    const snapshot = requireSnapshot(findSnapshot);
+    const { lineId } = parseQuery(trainsQuerySchema, request.query, snapshot.staticData.network);
+    const { trains, observationTime } = requireLiveForecast(snapshot);
+    const body = cache.getBody(snapshot, `trains ${lineId}`, () =>
+      trains.filter(train => !lineId || train.lineId === lineId).map(serializeLiveTrain)
+    );
+    sendLiveBody(response, body, observationTime);
+  });
+
+  router.get('/segments', (request, response) => {
+    const snapshot = requireSnapshot(findSnapshot);
+    const { lineId, direction } = parseQuery(segmentsQuerySchema, request.query, snapshot.staticData.network);
+    const { segments, observationTime } = requireLiveForecast(snapshot);
+    const body = cache.getBody(snapshot, `segments ${lineId} ${direction}`, () =>
+      segments
+        .filter(segment => !lineId || segment.lineId === lineId)
+        .filter(segment => !direction || segment.direction === direction)
+    );
+    sendLiveBody(response, body, observationTime);
+  });
+
+  for (const resource of ['alerts', 'outages'] as const) {
+    router.get(`/${resource}`, (_request, response) => {
+      const fetchedRows = requireSnapshot(findSnapshot)[resource];
+      if (!fetchedRows) throw new HttpError(503, `Current ${resource} are unavailable`);
+      const body = cache.getBody(fetchedRows, resource, () => fetchedRows.rows);
+      sendLiveBody(response, body, fetchedRows.fetchTime);
+    });
+  }
+
+  return router;
+}

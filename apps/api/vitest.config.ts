@@ -1,0 +1,13 @@
+import { defineConfig } from 'vitest/config';
+
+/** Tests that start processes or import the real GTFS feed take several times longer on a loaded machine. */
+const TIMEOUT_MS = 120_000;
+
+export default defineConfig({
+  test: {
+    include: ['__tests__/**/*.test.ts'],
+    testTimeout: TIMEOUT_MS,
+    hookTimeout: TIMEOUT_MS,
+    expect: { poll: { interval: 20, timeout: TIMEOUT_MS / 2 } },
+  },
+});
