@@ -59,3 +59,8 @@ export function listLegLineIds(network: Network, leg: Leg): string[] {
     .map(line => line.id);
   return lineIds.length > 0 ? lineIds : [leg.lineId];
 }
+
+/** Lists the stations of a route in order. A transfer station is listed once, by the code at which the rider alights. */
+export function listRouteStationIds(network: Network, legs: Leg[]): string[] {
+  return legs.flatMap((leg, index) => listLegStationIds(network, leg).slice(index === 0 ? 0 : 1));
+}

@@ -1,0 +1,74 @@
+import { findLowerBound, getElement } from '../collections';
+import type { Leg } from '../schemas/trip';
+import { SECOND_MS } from '../time/instants';
+import type { ScheduleDay, ScheduleTripGroup } from '../timetable/schedule';
+
+/** One leg on one train of the timetable. */
+export interface Ride {
+  scheduledTripId: string;
+  lineId: string;
+  endStationId: string;
+  departureTime: number;
+  arrivalTime: number;
+}
+
+/** Trips that serve a leg. Adding a trip's start to the base times gives its times at the two ends of the leg. */
+interface LegService {
+  group: ScheduleTripGroup;
+  baseDepartureTime: number;
+  baseArrivalTime: number;
+}
+
+/** Lists the trip groups, of any line, that stop at both ends of `leg` in order. */
+function listLegServices(day: ScheduleDay, leg: Leg): LegService[] {
+  const services: LegService[] = [];
+  for (const group of day.tripGroups) {
+    const { direction, stationIds, departureOffsets, arrivalOffsets } = group.pattern;
+    if (direction !== leg.direction) continue;
+    const fromIndex = stationIds.indexOf(leg.fromStationId);
+    if (fromIndex === -1) continue;
+    const toIndex = stationIds.indexOf(leg.toStationId, fromIndex);
+    if (toIndex === -1) continue;
+
+    services.push({
+      group,
+      baseDepartureTime: day.startTime + getElement(departureOffsets, fromIndex) * SECOND_MS,
+      baseArrivalTime: day.startTime + getElement(arrivalOffsets, toIndex) * SECOND_MS,
+    });
+  }
+  return services;
+}
+
+function findRide({ group, baseDepartureTime, baseArrivalTime }: LegService, tripIndex: number): Ride | undefined {
+  const startSeconds = group.startSeconds[tripIndex];
+  if (startSeconds === undefined) return undefined;
+  return {
+    scheduledTripId: getElement(group.tripIds, tripIndex),
+    lineId: group.pattern.lineId,
+    endStationId: getElement(group.pattern.stationIds, -1),
+    departureTime: baseDepartureTime + startSeconds * SECOND_MS,
+    arrivalTime: baseArrivalTime + startSeconds * SECOND_MS,
+  };
+}
+
+/** Finds the ride of `day` that completes `leg` first, among those that depart at or after `minDepartureTime`. */
+export function findEarliestRide(day: ScheduleDay, leg: Leg, minDepartureTime: number): Ride | undefined {
+  let earliestRide: Ride | undefined;
+  for (const service of listLegServices(day, leg)) {
+    const minStartSeconds = (minDepartureTime - service.baseDepartureTime) / SECOND_MS;
+    const ride = findRide(service, findLowerBound(service.group.startSeconds, minStartSeconds));
+    if (ride && (!earliestRide || ride.arrivalTime < earliestRide.arrivalTime)) earliestRide = ride;
+  }
+  return earliestRide;
+}
+
+/** Finds the ride of `day` that begins `leg` last, among those that arrive at or before `maxArrivalTime`. */
+export function findLatestRide(day: ScheduleDay, leg: Leg, maxArrivalTime: number): Ride | undefined {
+  let latestRide: Ride | undefined;
+  for (const service of listLegServices(day, leg)) {
+    const maxStartSeconds = Math.floor((maxArrivalTime - service.baseArrivalTime) / SECOND_MS);
+    const ride = findRide(service, findLowerBound(service.group.startSeconds, maxStartSeconds + 1) - 1);
+    if (ride && (!latestRide || ride.departureTime > latestRide.departureTime)) latestRide = ride;
+  }
+  return latestRide;
+}

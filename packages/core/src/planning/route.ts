@@ -1,0 +1,26 @@
+import type { Outage } from '../schemas/incidents';
+import type { Leg } from '../schemas/trip';
+import type { Journey } from './journey';
+
+export interface Route {
+  legs: Leg[];
+  /** From the first departure to the last arrival, including transfers. */
+  totalMinutes: number;
+  /** Null when the route comes from the network alone, and `totalMinutes` is a typical figure. */
+  journey: Journey | null;
+}
+
+export interface TimeConstraint {
+  kind: 'departAt' | 'arriveBy';
+  time: number;
+}
+
+export interface RouteRequest {
+  originId: string;
+  destinationId: string;
+  /** Omitted to leave now. */
+  timeConstraint?: TimeConstraint;
+  isStepFree?: boolean;
+  /** The outages to route around. Omitted when the rider does not avoid outages. */
+  avoidedOutages?: Outage[];
+}
