@@ -9,5 +9,5 @@ module.exports = {
   orientation,
   userInterfaceStyle,
   experiments,
-  platforms: ['ios', 'android', 'web'],
+  platforms: ['web'],
 };

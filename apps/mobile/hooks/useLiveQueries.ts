@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQueries, type QueryObserverResult } from '@tanstack/react-query';
 import type { Snapshot } from '@/services/api/api-client';
-import { findRequestFailure, type DataStatus, type RequestFailure } from '@/services/api/data-status';
+import { findRequestFailure, hasRequestFailed, type DataStatus, type RequestFailure } from '@/services/api/data-status';
 import type { ApiQuery } from '@/services/api/queries';
 import { useClockValue } from './useClock';
 import { useDependencies } from './useDependencies';
@@ -13,15 +13,15 @@ export interface PollingPolicy {
 }
 
 export interface LiveData<Item> {
-  /** `undefined` until there is a response, now or from an earlier launch. It outlasts a failed refresh. */
+  /** The items of all responses; `undefined` until there is one, from now or from an earlier launch. */
   data: Item[] | undefined;
+  /** The last successful response of each query. It outlasts a failed refresh. */
+  responses: ((Snapshot<Item> & { hasRefreshFailed: boolean }) | undefined)[];
   status: DataStatus;
   refresh: () => Promise<void>;
 }
 
-interface CombinedResult<Item> {
-  data: Item[] | undefined;
-  isComplete: boolean;
+interface CombinedResult<Item> extends Pick<LiveData<Item>, 'data' | 'responses'> {
   failure: RequestFailure | undefined;
   observationTime: number | null;
 }
@@ -32,30 +32,34 @@ function combineResults<Item>(
   isOnline: boolean
 ): CombinedResult<Item> {
   const snapshots = results.flatMap(result => result.data ?? []);
-  const isComplete = snapshots.length === results.length;
   const isFeedStale = snapshots.some(snapshot => policy.isStale(snapshot.observationTime, snapshot.responseTime));
   // The server reports the Unix epoch for a feed that it has never observed.
   const observationTimes = snapshots.map(snapshot => snapshot.observationTime).filter(time => time > 0);
   return {
-    data: snapshots.length > 0 || isComplete ? snapshots.flatMap(snapshot => snapshot.items) : undefined,
-    isComplete,
+    data: snapshots.length > 0 || results.length === 0 ? snapshots.flatMap(snapshot => snapshot.items) : undefined,
+    responses: results.map(result => result.data && { ...result.data, hasRefreshFailed: hasRequestFailed(result) }),
     failure: findRequestFailure(results, isOnline) ?? (isFeedStale ? { kind: 'unavailable' } : undefined),
     observationTime: observationTimes.length > 0 ? Math.min(...observationTimes) : null,
   };
 }
 
-function getStatus({ isComplete, failure, observationTime }: CombinedResult<unknown>, isStale: boolean): DataStatus {
+function getStatus({ responses, failure, observationTime }: CombinedResult<unknown>, isStale: boolean): DataStatus {
   if (failure) return { ...failure, observationTime };
   if (isStale) return { kind: 'stale', observationTime };
-  return { kind: isComplete ? 'live' : 'loading', observationTime };
+  return { kind: responses.includes(undefined) ? 'loading' : 'live', observationTime };
 }
 
-/** Polls the distinct `queries` while the screen is focused and the app is in the foreground, and joins their items. */
+function getQueryId(query: ApiQuery<unknown>): string {
+  return query.queryKey.join();
+}
+
+/** Polls each distinct one of `queries` while the screen is focused and the app is in the foreground. */
 export function useLiveQueries<Item>(queries: ApiQuery<Snapshot<Item>>[], policy: PollingPolicy): LiveData<Item> {
   const { queryClient } = useDependencies();
   const { isForeground, isOnline } = useDeviceStatus();
   const isFocused = useIsFocused();
-  const distinctQueries = [...new Map(queries.map(query => [query.queryKey.join(), query])).values()];
+  const distinctQueries = [...new Map(queries.map(query => [getQueryId(query), query])).values()];
+  const distinctIds = distinctQueries.map(getQueryId);
   const result = useQueries({
     queries: distinctQueries.map(query => ({
       ...query,
@@ -69,9 +73,12 @@ export function useLiveQueries<Item>(queries: ApiQuery<Snapshot<Item>>[], policy
     currentTime => observationTime !== null && policy.isStale(observationTime, currentTime)
   );
 
-  async function refresh(): Promise<void> {
-    await Promise.all(distinctQueries.map(({ queryKey }) => queryClient.refetchQueries({ queryKey })));
-  }
-
-  return { data: result.data, status: getStatus(result, isStale), refresh };
+  return {
+    data: result.data,
+    responses: queries.map(query => result.responses[distinctIds.indexOf(getQueryId(query))]),
+    status: getStatus(result, isStale),
+    refresh: async () => {
+      await Promise.all(distinctQueries.map(({ queryKey }) => queryClient.refetchQueries({ queryKey })));
+    },
+  };
 }
