@@ -1,3 +1,5 @@
+export * from './alerts/alert-relevance';
+export * from './alerts/alert-window';
 export * from './arrivals/arrival-board';
 export type { ArrivalsResponse } from './arrivals/arrivals-response';
 export { formatConnectionWait, type Connection, type ConnectionLabel } from './arrivals/connection';
