@@ -3,7 +3,10 @@ import type { ReactElement } from 'react';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { ICON_SIZES } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
+import { AlertsScreen } from '@/screens/AlertsScreen';
+import { HeatMapsScreen } from '@/screens/HeatMapsScreen';
 import { HomeScreen } from '@/screens/HomeScreen';
+import { StationsScreen } from '@/screens/StationsScreen';
 import type { TabParamList } from './routes';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -41,6 +44,9 @@ export function TabNavigator(): ReactElement {
       })}
     >
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="HeatMaps" component={HeatMapsScreen} />
+      <Tab.Screen name="Stations" component={StationsScreen} />
+      <Tab.Screen name="Alerts" component={AlertsScreen} />
     </Tab.Navigator>
   );
 }

@@ -20,6 +20,7 @@ export type StackParamList = {
   TripTracker: undefined;
   StationDetail: { stationId: string };
   EditFavorites: undefined;
+  EditFavorite: { tripId: string };
   Settings: undefined;
 };
 
