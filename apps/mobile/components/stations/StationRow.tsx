@@ -15,15 +15,27 @@ interface StationRowProps {
   station: StationGroup;
   /** The outages at `station`. */
   outages: Outage[];
+  /** The alias or landmark by which a search found `station`. */
+  matchedText?: string | null;
   onPress: (station: StationGroup) => void;
 }
 
-export function StationRow({ network, station, outages, onPress }: StationRowProps): ReactElement {
-  const label = joinLabelParts([station.name, formatLineNames(network, station.lineIds), formatOutageSummary(outages)]);
+export function StationRow({ network, station, outages, matchedText, onPress }: StationRowProps): ReactElement {
+  const label = joinLabelParts([
+    station.name,
+    matchedText,
+    formatLineNames(network, station.lineIds),
+    formatOutageSummary(outages),
+  ]);
   return (
     <ListRow accessibilityLabel={label} onPress={() => onPress(station)} style={styles.row}>
       <View style={styles.content}>
         <AppText variant="bodyStrong">{station.name}</AppText>
+        {matchedText ? (
+          <AppText variant="metadata" color="textMuted">
+            {matchedText}
+          </AppText>
+        ) : null}
         <LineBadgeList network={network} lineIds={station.lineIds} />
       </View>
       {outages.length > 0 && <OutagePill outages={outages} />}
