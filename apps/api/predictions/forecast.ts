@@ -1,30 +1,41 @@
-import type { Direction, LiveTrain, SegmentPerformance, StopTime } from '@pylon/core';
+import { directionSchema, segmentPerformanceSchema, trainPositionSchema } from '@pylon/core';
+import * as z from 'zod';
+
+const stopTimesSchema = z.array(z.object({ stationId: z.string(), arrivalTime: z.number() }));
+
+const liveTrainSchema = trainPositionSchema.omit({ observedAt: true }).extend({
+  observationTime: z.number(),
+  stopTimes: stopTimesSchema,
+  scheduledTripId: z.string().nullable(),
+});
 
 /** A run that has not begun, with the server's best times in place of the timetable's. */
-export interface PendingRun {
+const pendingRunSchema = z.object({
   /** Null for a train that is expected to turn back outside the timetable. */
-  scheduledTripId: string | null;
+  scheduledTripId: z.string().nullable(),
   /** WMATA's `TrainId` of the train that is expected to make the run. */
-  operatorTrainId: string | null;
-  lineId: string;
-  direction: Direction;
-  isRushHourPlus: boolean;
+  operatorTrainId: z.string().nullable(),
+  lineId: z.string(),
+  direction: directionSchema,
+  isRushHourPlus: z.boolean(),
   /** Every stop of the run. At the first station, the time is the departure. */
-  stopTimes: StopTime[];
-}
+  stopTimes: stopTimesSchema,
+});
+export type PendingRun = z.infer<typeof pendingRunSchema>;
 
 /** Everything that one poll yields. It is plain JSON, so that PostgreSQL can pass it to the other replicas. */
-export interface Forecast {
+export const forecastSchema = z.object({
   /** The fetch time of the last positions response that was an observation, or null before the first. */
-  observationTime: number | null;
-  trains: LiveTrain[];
+  observationTime: z.number().nullable(),
+  trains: z.array(liveTrainSchema),
   /** WMATA's `TrainId` by `LiveTrain.trainId`. */
-  operatorTrainIds: Record<string, string>;
-  pendingRuns: PendingRun[];
+  operatorTrainIds: z.record(z.string(), z.string()),
+  pendingRuns: z.array(pendingRunSchema),
   /** Trips whose timetable times no longer apply, because they are cancelled, pending, running or finished. */
-  supersededTripIds: string[];
-  segments: SegmentPerformance[];
-}
+  supersededTripIds: z.array(z.string()),
+  segments: z.array(segmentPerformanceSchema),
+});
+export type Forecast = z.infer<typeof forecastSchema>;
 
 export const EMPTY_FORECAST: Forecast = {
   observationTime: null,

@@ -1,0 +1,7 @@
+export function getSum(values: number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
+export function clampValue(value: number, minimum: number, maximum: number): number {
+  return Math.min(Math.max(value, minimum), maximum);
+}

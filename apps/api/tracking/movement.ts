@@ -1,0 +1,45 @@
+import { getElement } from '@pylon/core';
+import { getSegmentId, type TrackLayout, type TrackSegment } from './track-layout';
+import type { TrackedTrain } from './tracking-state';
+
+type Position = Pick<TrackedTrain, 'direction' | 'stationIds' | 'circuitIndex'>;
+
+/** Consecutive circuits of one segment. `endIndex` is exclusive. */
+export interface CircuitRange {
+  segment: TrackSegment;
+  startIndex: number;
+  endIndex: number;
+}
+
+export function listPathSegments(layout: TrackLayout, stationIds: string[]): TrackSegment[] {
+  return stationIds
+    .slice(1)
+    .flatMap(
+      (toStationId, index) => layout.segmentsById.get(getSegmentId(getElement(stationIds, index), toStationId)) ?? []
+    );
+}
+
+/** Finds the circuits that a train clears on its way from `start` to `end`. Undefined unless `end` is at or ahead of `start`. */
+export function findRangesBetween(layout: TrackLayout, start: Position, end: Position): CircuitRange[] | undefined {
+  if (start.direction !== end.direction) return undefined;
+  const endStationId = getElement(end.stationIds, 0);
+  const paths = layout.graphs[start.direction].pathsByStationId.get(getElement(start.stationIds, 0));
+  const path = paths?.find(stationIds => stationIds.includes(endStationId));
+  if (!path) return undefined;
+
+  const passedStationIds = path.slice(0, path.indexOf(endStationId));
+  if (passedStationIds.length === 0 && end.circuitIndex < start.circuitIndex) return undefined;
+  return listPathSegments(layout, [...passedStationIds, ...end.stationIds.slice(0, 2)])
+    .map((segment, index) => ({
+      segment,
+      startIndex: index === 0 ? start.circuitIndex : 0,
+      endIndex: segment.fromStationId === endStationId ? end.circuitIndex : segment.circuitIds.length,
+    }))
+    .filter(range => range.endIndex > range.startIndex);
+}
+
+/** Counts the circuits between two positions, whichever is ahead. Infinite if neither leads to the other. */
+export function countCircuitsBetween(layout: TrackLayout, first: Position, second: Position): number {
+  const ranges = findRangesBetween(layout, first, second) ?? findRangesBetween(layout, second, first);
+  return ranges?.reduce((count, range) => count + range.endIndex - range.startIndex, 0) ?? Infinity;
+}
