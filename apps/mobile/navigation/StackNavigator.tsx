@@ -5,8 +5,10 @@ import { ChooseTrainScreen } from '@/screens/ChooseTrainScreen';
 import { EditFavoriteScreen } from '@/screens/EditFavoriteScreen';
 import { EditFavoritesScreen } from '@/screens/EditFavoritesScreen';
 import { PlanTripScreen } from '@/screens/PlanTripScreen';
+import { RouteChoiceScreen } from '@/screens/RouteChoiceScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
 import { StationDetailScreen } from '@/screens/StationDetailScreen';
+import { StationPickerScreen } from '@/screens/StationPickerScreen';
 import { TripTrackerScreen } from '@/screens/TripTrackerScreen';
 import type { StackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -19,6 +21,12 @@ export function StackNavigator(): ReactElement {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="PlanTrip" component={PlanTripScreen} />
+      <Stack.Screen
+        name="StationPicker"
+        component={StationPickerScreen}
+        options={{ presentation: 'fullScreenModal' }}
+      />
+      <Stack.Screen name="RouteChoice" component={RouteChoiceScreen} />
       <Stack.Screen name="Arrivals" component={ArrivalsScreen} />
       <Stack.Screen name="ChooseTrain" component={ChooseTrainScreen} />
       <Stack.Screen name="TripTracker" component={TripTrackerScreen} />

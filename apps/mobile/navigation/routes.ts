@@ -1,4 +1,4 @@
-import type { Leg, Trip } from '@pylon/core';
+import type { Leg, Trip, TripQuery } from '@pylon/core';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
@@ -13,14 +13,17 @@ export type TabParamList = {
 
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList>;
-  PlanTrip: undefined;
+  PlanTrip: Partial<Pick<TripQuery, 'originId' | 'destinationId'>> | undefined;
+  /** Returns the chosen station in the `field` parameter of PlanTrip. */
+  StationPicker: { field: 'originId' | 'destinationId' };
+  RouteChoice: TripQuery;
   Arrivals: { trip: Trip };
   /** With a `trip`, the choice starts tracking it. Without one, it corrects the active session. */
   ChooseTrain: { trip: Trip } | undefined;
   TripTracker: undefined;
   StationDetail: { stationId: string };
   EditFavorites: undefined;
-  EditFavorite: { tripId: string };
+  EditFavorite: { favorite: Trip };
   Settings: undefined;
 };
 

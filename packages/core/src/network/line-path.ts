@@ -60,6 +60,14 @@ export function listLegLineIds(network: Network, leg: Leg): string[] {
   return lineIds.length > 0 ? lineIds : [leg.lineId];
 }
 
+/** Lists the terminals toward which the line of `leg` runs: several if it branches after the leg. */
+export function listLegTerminalIds(network: Network, { lineId, direction, toStationId }: Leg): string[] {
+  const terminalIds = findLine(network, lineId)
+    ?.stationOrder.filter(order => order.direction === direction && order.stationIds.includes(toStationId))
+    .flatMap(order => order.stationIds.slice(-1));
+  return [...new Set(terminalIds)];
+}
+
 /** Lists the stations of a route in order. A transfer station is listed once, by the code at which the rider alights. */
 export function listRouteStationIds(network: Network, legs: Leg[]): string[] {
   return legs.flatMap((leg, index) => listLegStationIds(network, leg).slice(index === 0 ? 0 : 1));

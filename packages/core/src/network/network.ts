@@ -45,6 +45,12 @@ export function findStationGroup(network: Network, stationId: string): StationGr
   return network.groupsByStationId.get(stationId);
 }
 
+/** Lists the stations of `line` in order of travel. Those that only a later branch serves come last. */
+export function listLineStationGroups(network: Network, line: Line): StationGroup[] {
+  const stationIds = new Set(line.stationOrder.flatMap(order => order.stationIds));
+  return [...stationIds].flatMap(stationId => findStationGroup(network, stationId) ?? []);
+}
+
 /** Returns `stationId` itself for a station that the network lacks, so that a saved trip can always be displayed. */
 export function getStationName(network: Network, stationId: string): string {
   return findStationGroup(network, stationId)?.name ?? stationId;

@@ -1,3 +1,4 @@
+import { getElement } from '../collections';
 import type { Arrival } from '../live-data/arrival';
 import type { Leg } from '../schemas/trip';
 import { HOUR_MS, SECOND_MS } from '../time/instants';
@@ -18,6 +19,13 @@ export interface LastTrainContext {
 }
 
 export type LastTrainWarning = { kind: 'lastTrain' } | { kind: 'noConnection'; missedLeg: Leg };
+
+export interface EndOfService {
+  /** The last departure that completes the trip. Null once it has left. */
+  lastDepartureTime: number | null;
+  /** The next departure after that one, from which `missedLeg` has no train. Null if no later train runs. */
+  missedConnection: { departureTime: number; missedLeg: Leg } | null;
+}
 
 /**
  * Finds the service day's last ride on the first leg from which the whole trip can be completed.
@@ -57,4 +65,19 @@ export function findLastTrainWarning(context: LastTrainContext, departure: Arriv
     if (missedLeg) return { kind: 'noConnection', missedLeg };
   }
   return departure.scheduledTripId === lastTrain.scheduledTripId ? { kind: 'lastTrain' } : undefined;
+}
+
+/** Finds how the service day ends for a rider who can board from `boardingTime`. Undefined earlier in the day. */
+export function findEndOfService(context: LastTrainContext, boardingTime: number): EndOfService | undefined {
+  const day = findScheduleDay(context.schedule, boardingTime);
+  const lastTrain = findLastTrain(context, boardingTime);
+  if (!day || !lastTrain) return undefined;
+
+  const minDepartureTime = Math.max(boardingTime, lastTrain.departureTime + SECOND_MS);
+  const laterRide = findEarliestRide(day, getElement(context.legs, 0), minDepartureTime);
+  const missedLeg = laterRide && findMissedLeg(context, laterRide.arrivalTime);
+  return {
+    lastDepartureTime: lastTrain.departureTime >= boardingTime ? lastTrain.departureTime : null,
+    missedConnection: missedLeg ? { departureTime: laterRide.departureTime, missedLeg } : null,
+  };
 }

@@ -24,3 +24,8 @@ export interface RouteRequest {
   /** The outages to route around. Omitted when the rider does not avoid outages. */
   avoidedOutages?: Outage[];
 }
+
+/** Identifies a route by where the rider boards and alights, whichever line or train covers each leg. */
+export function getRouteKey(legs: Leg[]): string {
+  return legs.map(leg => `${leg.fromStationId}-${leg.toStationId}`).join();
+}

@@ -1,0 +1,38 @@
+import { getStationName, type EndOfService, type Network } from '@pylon/core';
+import type { ReactElement } from 'react';
+import { NoticeBanner } from '@/components/ui/NoticeBanner';
+import { formatClockTime } from '@/utils/format-time';
+
+interface EndOfServiceNoticeProps {
+  network: Network;
+  endOfService: EndOfService;
+  /** The departure that the route's card shows. */
+  departureTime: number | undefined;
+}
+
+function formatTitle(lastDepartureTime: number | null, departureTime: number | undefined): string {
+  if (lastDepartureTime === null) return 'Too late to connect';
+  if (lastDepartureTime === departureTime) return 'This is the last train for this route';
+  return `Last train for this route: ${formatClockTime(lastDepartureTime)}`;
+}
+
+export function EndOfServiceNotice({
+  network,
+  endOfService: { lastDepartureTime, missedConnection },
+  departureTime,
+}: EndOfServiceNoticeProps): ReactElement | null {
+  if (lastDepartureTime === null && missedConnection === null) return null;
+
+  const message = missedConnection
+    ? `The ${formatClockTime(missedConnection.departureTime)} train misses the last connection at ` +
+      `${getStationName(network, missedConnection.missedLeg.fromStationId)}.`
+    : undefined;
+  return (
+    <NoticeBanner
+      tone={lastDepartureTime === null ? 'critical' : 'warning'}
+      icon="moon"
+      title={formatTitle(lastDepartureTime, departureTime)}
+      message={message}
+    />
+  );
+}

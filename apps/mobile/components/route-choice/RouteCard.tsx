@@ -1,0 +1,57 @@
+import type { Network, RouteOption } from '@pylon/core';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppPressable } from '@/components/ui/AppPressable';
+import { Card } from '@/components/ui/Card';
+import { SPACING } from '@/constants/theme';
+import { EndOfServiceNotice } from './EndOfServiceNotice';
+import { formatSpokenRoute } from './format-route';
+import { RouteLegs } from './RouteLegs';
+import { RouteOutages } from './RouteOutages';
+import { RouteSummary } from './RouteSummary';
+
+interface RouteCardProps {
+  network: Network;
+  option: RouteOption;
+  currentTime: number;
+  isSelected: boolean;
+  onSelect: () => void;
+  /** Shown at the end of the card while it is selected. */
+  children: ReactNode;
+}
+
+export function RouteCard({
+  network,
+  option,
+  currentTime,
+  isSelected,
+  onSelect,
+  children,
+}: RouteCardProps): ReactElement {
+  const { journey, endOfService, outageWarnings } = option;
+  return (
+    <Card isSelected={isSelected} style={styles.card}>
+      <AppPressable
+        accessibilityRole="radio"
+        accessibilityLabel={formatSpokenRoute(network, option, currentTime)}
+        aria-checked={isSelected}
+        haptic="selection"
+        onPress={onSelect}
+        style={styles.route}
+      >
+        <RouteSummary route={option} currentTime={currentTime} />
+        <RouteLegs network={network} route={option} />
+      </AppPressable>
+      {endOfService && (
+        <EndOfServiceNotice network={network} endOfService={endOfService} departureTime={journey?.departureTime} />
+      )}
+      <RouteOutages network={network} warnings={outageWarnings} hasLocations={isSelected} />
+      {isSelected && children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: SPACING.lg },
+  route: { gap: SPACING.lg },
+});
