@@ -7,7 +7,7 @@ import { listScheduledArrivals, type TimeRange } from '../timetable/scheduled-ar
 import { mergeArrivalsByEndStation } from './merge-arrivals';
 
 /** A train has normally left this long after it reached the platform. */
-const DWELL_MS = 45 * SECOND_MS;
+export const DWELL_MS = 45 * SECOND_MS;
 
 /** A response lists every train at least this far ahead, so a timetable trip that it omits does not run. */
 const RESPONSE_HORIZON_MS = 45 * MINUTE_MS;
