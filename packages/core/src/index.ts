@@ -10,6 +10,7 @@ export * from './collections';
 export * from './delays/delay-ahead';
 export * from './heat-map/heat-map';
 export { listTerminalIds } from './heat-map/line-sections';
+export * from './heat-map/line-service';
 export * from './live-data/arrival';
 export * from './live-data/delay-band';
 export * from './live-data/live-train';

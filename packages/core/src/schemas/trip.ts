@@ -32,7 +32,7 @@ const clockTimeSchema = z.iso.time({ precision: -1 });
 
 /** Eastern time, `start` inclusive and `end` exclusive, Sunday = 0. An overnight window belongs to its start day. */
 export const alertWindowSchema = z.object({
-  days: z.array(z.number().int().min(0).max(6)),
+  days: z.array(z.number().int().min(0).max(6)).min(1, 'Choose at least one day'),
   start: clockTimeSchema,
   end: clockTimeSchema,
 });
