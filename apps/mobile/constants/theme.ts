@@ -29,12 +29,15 @@ export interface Theme {
   isDark: boolean;
   colors: Record<ColorToken, string>;
   bandColors: Record<DelayBand, string>;
+  /** The backgrounds of the segments that are slower than normal. */
+  bandTints: Partial<Record<DelayBand, string>>;
 }
 
 export const LIGHT_THEME: Theme = {
   isDark: false,
   colors: LIGHT_COLORS,
   bandColors: { normal: '#059669', slow: '#B58105', delayed: '#EA580C', severe: '#991B1B', nodata: '#7C7C85' },
+  bandTints: { slow: '#FEF7CD', delayed: '#FFEAD5', severe: '#FDD5D5' },
 };
 
 export const DARK_THEME: Theme = {
@@ -61,6 +64,7 @@ export const DARK_THEME: Theme = {
     backdrop: '#000000A6',
   },
   bandColors: { normal: '#10B981', slow: '#FACC15', delayed: '#FB923C', severe: '#EF4444', nodata: '#7C7C85' },
+  bandTints: { slow: '#38311A', delayed: '#412B1C', severe: '#4A1F22' },
 };
 
 export type Tone = 'neutral' | 'positive' | 'warning' | 'critical';

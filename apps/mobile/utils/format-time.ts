@@ -64,3 +64,9 @@ export function formatMinutes(minutes: number): string {
 export function formatSpokenMinutes(minutes: number): string {
   return formatCount(Math.round(minutes), 'minute');
 }
+
+/** Says when service resumes. `firstTrainTime` is `null` if the timetable has no later train. */
+export function formatFirstTrain(firstTrainTime: number | null, currentTime: number): string {
+  if (firstTrainTime === null) return 'No later train is scheduled.';
+  return `First train: ${formatDayAndTime(firstTrainTime, currentTime)}`;
+}

@@ -1,7 +1,8 @@
 import { findLine, type Network } from '@pylon/core';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { MAX_FONT_SCALE, RADII } from '@/constants/theme';
+import { StyleSheet, View } from 'react-native';
+import { RADII } from '@/constants/theme';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useTheme } from '@/hooks/useTheme';
 import { getReadableTextColor } from '@/utils/contrast';
 import { AppText } from './AppText';
@@ -19,8 +20,8 @@ interface LineBadgeProps {
 /** A line's code on its color. The enclosing row names the line in its accessibility label. */
 export function LineBadge({ network, lineId, diameter }: LineBadgeProps): ReactElement {
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
-  const size = diameter ?? DEFAULT_DIAMETER * Math.min(fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
+  const size = diameter ?? DEFAULT_DIAMETER * fontScale;
   const backgroundColor = findLine(network, lineId)?.color ?? colors.strokeControl;
   const codeStyle = {
     color: getReadableTextColor(backgroundColor),

@@ -1,9 +1,12 @@
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
+import type { ComponentPropsWithRef, ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { SCREEN_GUTTER, SPACING } from '@/constants/theme';
 
 /** A screen's scrolling content, inside the gutter. */
-export function ScreenScrollView({ contentContainerStyle, ...scrollViewProps }: ScrollViewProps): ReactElement {
+export function ScreenScrollView({
+  contentContainerStyle,
+  ...scrollViewProps
+}: ComponentPropsWithRef<typeof ScrollView>): ReactElement {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"

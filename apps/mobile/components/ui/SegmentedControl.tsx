@@ -5,7 +5,7 @@ import { createThemedStyles, useThemedStyles } from '@/hooks/useThemedStyles';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 
-interface SegmentedControlProps<Value> {
+export interface SegmentedControlProps<Value> {
   accessibilityLabel: string;
   options: readonly { value: Value; label: string; accessibilityLabel?: string }[];
   value: Value;

@@ -38,6 +38,11 @@ describe('listHeatMapStops', () => {
   it('ends with the terminal, which has no segment', () => {
     expect(stops.at(-1)).toMatchObject({ stationId: 'B11', segment: undefined });
   });
+
+  it('marks a leg that passes a junction on its own branch only', () => {
+    const silverStops = listHeatMapStops(network.linesById.get('SV')!, 1, [], ['D03', 'D08', 'D09']);
+    expect(silverStops.filter(stop => stop.segment?.isOnLeg).map(stop => stop.key)).toEqual(['0:D03', '2:D08']);
+  });
 });
 
 describe('listHeatMapTrains', () => {
@@ -55,12 +60,12 @@ describe('listHeatMapTrains', () => {
   });
 
   it('positions a standing train at its station', () => {
-    expect(locateOnRedLine({ secondsToNext: 0 })).toMatchObject([{ stopKey: '0:A01', progress: undefined }]);
+    expect(locateOnRedLine({ secondsToNext: 0 })).toMatchObject([{ stopKey: '0:A01', progress: 0 }]);
   });
 
   it('positions a train that has not begun its run at the first station', () => {
     expect(locateOnRedLine({ lastStationId: 'A15', nextStationId: 'A15' })).toMatchObject([
-      { stopKey: '0:A15', progress: undefined },
+      { stopKey: '0:A15', progress: 0 },
     ]);
   });
 

@@ -1,0 +1,63 @@
+import { getStationName, listTerminalIds, type Direction, type Leg, type Line, type Network } from '@pylon/core';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DataStatusPill } from '@/components/data/DataStatusPill';
+import { AppText } from '@/components/ui/AppText';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SPACING } from '@/constants/theme';
+import { useCurrentTime } from '@/hooks/useClock';
+import type { HeatMap } from '@/hooks/useHeatMap';
+import { formatLineNames } from '@/utils/format-lines';
+import { formatDayAndTime } from '@/utils/format-time';
+import { LinePicker } from './LinePicker';
+
+const DIRECTIONS: Direction[] = [1, 2];
+
+export type LineDirection = Pick<Leg, 'lineId' | 'direction'>;
+
+interface HeatMapHeaderProps {
+  network: Network;
+  line: Line;
+  direction: Direction;
+  heatMap: HeatMap;
+  onChange: (selection: LineDirection) => void;
+}
+
+export function HeatMapHeader({ network, line, direction, heatMap, onChange }: HeatMapHeaderProps): ReactElement {
+  const { status, servicePause, updateTime } = heatMap;
+  const currentTime = useCurrentTime();
+  const directionOptions = DIRECTIONS.map(value => {
+    const terminalNames = listTerminalIds(line, value).map(stationId => getStationName(network, stationId));
+    return { value, label: `To ${terminalNames.join(' or ')}` };
+  });
+  return (
+    <View style={styles.header}>
+      <LinePicker network={network} lineId={line.id} onChange={lineId => onChange({ lineId, direction })} />
+      <SegmentedControl
+        accessibilityLabel="Direction"
+        options={directionOptions}
+        value={direction}
+        onChange={value => onChange({ lineId: line.id, direction: value })}
+      />
+      <View style={styles.status}>
+        <AppText variant="metadata" color="textMuted">
+          {formatLineNames(network, [line.id])}
+          {updateTime !== null && ` · Updated ${formatDayAndTime(updateTime, currentTime)}`}
+        </AppText>
+        {/* Overnight the feed has no trains to report, which must not read as a failure. */}
+        {!servicePause && <DataStatusPill status={status} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md, paddingBottom: SPACING.sm },
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+  },
+});

@@ -1,0 +1,101 @@
+import { getStationName, listStationOutages, type HeatMapStop, type Network } from '@pylon/core';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { OutageStatusNotice } from '@/components/stations/OutageStatusNotice';
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { SkeletonRows } from '@/components/ui/SkeletonRows';
+import { SPACING } from '@/constants/theme';
+import type { HeatMap } from '@/hooks/useHeatMap';
+import { useRefreshControl } from '@/hooks/useRefreshControl';
+import { useRelevantOutages } from '@/hooks/useRelevantOutages';
+import { useNetwork } from '@/hooks/useStaticData';
+import { BandLegend } from './BandLegend';
+import { HeatMapRow } from './HeatMapRow';
+import { HeatMapSummary } from './HeatMapSummary';
+
+/** Leaves the preceding station visible above a stop that is scrolled to. */
+const SCROLL_MARGIN = 64;
+
+interface HeatMapStripProps {
+  heatMap: HeatMap;
+  /** Scrolls with the strip. */
+  header: ReactNode;
+}
+
+function formatSectionLabel(network: Network, { section: { branchTerminalId } }: HeatMapStop): string {
+  return branchTerminalId === undefined ? 'Both branches' : `${getStationName(network, branchTerminalId)} branch`;
+}
+
+/** Scrolls to the rider's leg once, when that is first laid out. Give each line, direction and leg its own `key`. */
+export function HeatMapStrip({ heatMap, header }: HeatMapStripProps): ReactElement {
+  const { stops, trains, isLoading, refresh } = heatMap;
+  const network = useNetwork();
+  const outages = useRelevantOutages();
+  const refreshControl = useRefreshControl(() => Promise.all([refresh(), outages.refresh()]));
+  const isMotionReduced = useReducedMotion();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const stopOffsetsRef = useRef(new Map<string, number>());
+  const [expandedKey, setExpandedKey] = useState<string>();
+  const legStartKey = stops.find(stop => stop.segment?.isOnLeg)?.key;
+
+  function scrollToStop(stopKey: string, isAnimated: boolean): void {
+    const offset = stopOffsetsRef.current.get(stopKey) ?? 0;
+    scrollViewRef.current?.scrollTo({ y: offset - SCROLL_MARGIN, animated: isAnimated });
+  }
+
+  function handleStopLayout(stopKey: string, offset: number): void {
+    const isFirstLayout = !stopOffsetsRef.current.has(stopKey);
+    stopOffsetsRef.current.set(stopKey, offset);
+    if (isFirstLayout && stopKey === legStartKey) scrollToStop(stopKey, false);
+  }
+
+  function showStop(stopKey: string): void {
+    setExpandedKey(stopKey);
+    scrollToStop(stopKey, !isMotionReduced);
+  }
+
+  return (
+    <ScreenScrollView ref={scrollViewRef} refreshControl={refreshControl}>
+      {header}
+      {isLoading ? (
+        <SkeletonRows />
+      ) : (
+        <>
+          <HeatMapSummary heatMap={heatMap} onShowStop={showStop} />
+          <View style={styles.legend}>
+            <BandLegend />
+            <OutageStatusNotice status={outages.status} />
+          </View>
+          {stops.map((stop, index) => {
+            const previousStop = stops[index - 1];
+            return (
+              <View key={stop.key} onLayout={event => handleStopLayout(stop.key, event.nativeEvent.layout.y)}>
+                {previousStop && previousStop.section !== stop.section && (
+                  <View style={styles.sectionLabel}>
+                    <SectionLabel label={formatSectionLabel(network, stop)} hasRule />
+                  </View>
+                )}
+                <HeatMapRow
+                  network={network}
+                  stop={stop}
+                  trains={trains.filter(train => train.stopKey === stop.key)}
+                  outages={listStationOutages(network, outages.data ?? [], stop.stationId)}
+                  isPreviousSegmentOnLeg={previousStop?.segment?.isOnLeg ?? false}
+                  isExpanded={stop.key === expandedKey}
+                  onPress={() => setExpandedKey(stop.key === expandedKey ? undefined : stop.key)}
+                />
+              </View>
+            );
+          })}
+        </>
+      )}
+    </ScreenScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { gap: SPACING.md, marginTop: SPACING.md, marginBottom: SPACING.xxl },
+  sectionLabel: { marginBottom: SPACING.lg },
+});

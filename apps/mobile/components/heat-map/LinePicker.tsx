@@ -1,0 +1,44 @@
+import type { Network } from '@pylon/core';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppPressable } from '@/components/ui/AppPressable';
+import { LineBadge } from '@/components/ui/LineBadge';
+import { RADII } from '@/constants/theme';
+import { createThemedStyles, useThemedStyles } from '@/hooks/useThemedStyles';
+import { formatLineNames } from '@/utils/format-lines';
+
+/** With their rings, six badges fit a screen 320 points wide. */
+const BADGE_DIAMETER = 38;
+
+interface LinePickerProps {
+  network: Network;
+  lineId: string;
+  onChange: (lineId: string) => void;
+}
+
+export function LinePicker({ network, lineId, onChange }: LinePickerProps): ReactElement {
+  const styles = useThemedStyles(themedStyles);
+  return (
+    <View accessibilityRole="radiogroup" accessibilityLabel="Line" style={styles.picker}>
+      {network.lines.map(({ id }) => (
+        <AppPressable
+          key={id}
+          accessibilityRole="radio"
+          accessibilityLabel={formatLineNames(network, [id])}
+          aria-checked={id === lineId}
+          haptic="selection"
+          onPress={() => onChange(id)}
+          style={[styles.ring, id === lineId && styles.selectedRing]}
+        >
+          <LineBadge network={network} lineId={id} diameter={BADGE_DIAMETER} />
+        </AppPressable>
+      ))}
+    </View>
+  );
+}
+
+const themedStyles = createThemedStyles(({ colors }) => ({
+  picker: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  ring: { padding: 2, borderRadius: RADII.full, borderWidth: 2, borderColor: colors.surfaceBase },
+  selectedRing: { borderColor: colors.surfaceInverted },
+}));
