@@ -1,0 +1,99 @@
+import {
+  buildStationBoards,
+  findFirstStationTrain,
+  findStationGroup,
+  getMinutesUntil,
+  getStationName,
+  listStationOutages,
+  type Arrival,
+  type LiveTrain,
+  type RiderContext,
+  type StationBoards,
+} from '@pylon/core';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ArrivalList, type ArrivalSection } from '@/components/arrivals/ArrivalList';
+import { isBoardEmpty } from '@/components/arrivals/board-state';
+import { BoardStatus } from '@/components/arrivals/BoardStatus';
+import { EmptyBoard } from '@/components/arrivals/EmptyBoard';
+import { LineBadgeList } from '@/components/ui/LineBadgeList';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SPACING } from '@/constants/theme';
+import { useArrivals, useOutages, useTrains } from '@/hooks/useLiveData';
+import { useRiderContext } from '@/hooks/useRiderContext';
+import { formatLineNames } from '@/utils/format-lines';
+import { formatMinutes } from '@/utils/format-time';
+import { StationOutages } from './StationOutages';
+
+const BOARD_OPTIONS: { value: keyof StationBoards; label: string }[] = [
+  { value: 'departures', label: 'Departures' },
+  { value: 'terminating', label: 'Ending here' },
+];
+
+interface StationBoardProps {
+  stationId: string;
+}
+
+function formatEndStationPrediction(
+  arrival: Arrival,
+  trains: LiveTrain[],
+  { network, currentTime }: RiderContext
+): string | undefined {
+  const train = trains.find(({ trainId }) => trainId === arrival.trainId);
+  const endStop = train?.stopTimes.find(({ stationId }) => stationId === arrival.endStationId);
+  if (!endStop) return undefined;
+  const minutes = getMinutesUntil(endStop.arrivalTime, currentTime);
+  return `Reaches ${getStationName(network, endStop.stationId)} in ${formatMinutes(minutes)}`;
+}
+
+/** A station's lines, outages and trains. Trains that end their run at the station are on a board of their own. */
+export function StationBoard({ stationId }: StationBoardProps): ReactElement {
+  const context = useRiderContext();
+  const { network } = context;
+  const lineIds = findStationGroup(network, stationId)?.lineIds ?? [];
+  const { responses, status, refresh: refreshArrivals } = useArrivals([stationId]);
+  const trains = useTrains(lineIds);
+  const outages = useOutages();
+  const [selectedBoardName, setSelectedBoardName] = useState<keyof StationBoards>('departures');
+
+  const boards = buildStationBoards(stationId, responses[0], context);
+  const hasTerminatingTrains = !isBoardEmpty(boards.terminating);
+  const boardName = hasTerminatingTrains ? selectedBoardName : 'departures';
+  const firstTrain = isBoardEmpty(boards[boardName]) ? findFirstStationTrain(stationId, context) : undefined;
+
+  function refreshStation(): Promise<unknown> {
+    return Promise.all([refreshArrivals(), trains.refresh(), outages.refresh()]);
+  }
+
+  const section: ArrivalSection = {
+    key: boardName,
+    board: boards[boardName],
+    header: <BoardStatus status={status} firstTrain={firstTrain} />,
+    emptyState: <EmptyBoard status={status} firstTrain={firstTrain} onRetry={refreshStation} />,
+    getRowProps: arrival => ({
+      footer:
+        boardName === 'departures' ? formatEndStationPrediction(arrival, trains.data ?? [], context) : 'Ends here',
+    }),
+  };
+  const header = (
+    <View style={styles.header}>
+      <View accessible accessibilityLabel={formatLineNames(network, lineIds)}>
+        <LineBadgeList network={network} lineIds={lineIds} />
+      </View>
+      <StationOutages outages={listStationOutages(network, outages.data ?? [], stationId)} status={outages.status} />
+      {hasTerminatingTrains && (
+        <SegmentedControl
+          accessibilityLabel="Trains"
+          options={BOARD_OPTIONS}
+          value={boardName}
+          onChange={setSelectedBoardName}
+        />
+      )}
+    </View>
+  );
+  return <ArrivalList header={header} sections={[section]} onRefresh={refreshStation} />;
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md, paddingBottom: SPACING.sm },
+});
