@@ -4,14 +4,16 @@ import {
   SECOND_MS,
   type Alert,
   type Arrival,
+  type ArrivalsResponse,
   type Leg,
   type LiveTrain,
   type Outage,
   type SegmentPerformance,
 } from '@pylon/core';
+import { useQuery } from '@tanstack/react-query';
 import { SLOW_DATA_LIFETIME_MS } from '@/services/api/queries';
 import { useDependencies } from './useDependencies';
-import { useLiveQueries, type LiveData, type PollingPolicy } from './useLiveQueries';
+import { getLastResponse, useLiveQueries, type LiveData, type PollingPolicy } from './useLiveQueries';
 import { useNetwork } from './useStaticData';
 import { useSettings } from './useStores';
 
@@ -36,6 +38,12 @@ export function useArrivals(stationIds: string[]): LiveData<Arrival> {
     stationIds.map(stationId => queries.getArrivalsQuery(network, stationId)),
     useTrainDataPolicy()
   );
+}
+
+/** Reads a station's last response without requesting it, for a row whose list does the polling. */
+export function useCachedArrivals(stationId: string): ArrivalsResponse | undefined {
+  const { queries } = useDependencies();
+  return getLastResponse(useQuery({ ...queries.getArrivalsQuery(useNetwork(), stationId), enabled: false }));
 }
 
 export function useTrains(lineIds: string[]): LiveData<LiveTrain> {

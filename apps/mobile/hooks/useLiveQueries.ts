@@ -12,11 +12,14 @@ export interface PollingPolicy {
   isStale: (observationTime: number, currentTime: number) => boolean;
 }
 
+/** The last successful response of a query. It outlasts a failed refresh. */
+type LastResponse<Item> = Snapshot<Item> & { hasRefreshFailed: boolean };
+
 export interface LiveData<Item> {
   /** The items of all responses; `undefined` until there is one, from now or from an earlier launch. */
   data: Item[] | undefined;
-  /** The last successful response of each query. It outlasts a failed refresh. */
-  responses: ((Snapshot<Item> & { hasRefreshFailed: boolean }) | undefined)[];
+  /** One for each query, in order. */
+  responses: (LastResponse<Item> | undefined)[];
   status: DataStatus;
   refresh: () => Promise<void>;
 }
@@ -24,6 +27,10 @@ export interface LiveData<Item> {
 interface CombinedResult<Item> extends Pick<LiveData<Item>, 'data' | 'responses'> {
   failure: RequestFailure | undefined;
   observationTime: number | null;
+}
+
+export function getLastResponse<Item>(result: QueryObserverResult<Snapshot<Item>>): LastResponse<Item> | undefined {
+  return result.data && { ...result.data, hasRefreshFailed: hasRequestFailed(result) };
 }
 
 function combineResults<Item>(
@@ -37,7 +44,7 @@ function combineResults<Item>(
   const observationTimes = snapshots.map(snapshot => snapshot.observationTime).filter(time => time > 0);
   return {
     data: snapshots.length > 0 || results.length === 0 ? snapshots.flatMap(snapshot => snapshot.items) : undefined,
-    responses: results.map(result => result.data && { ...result.data, hasRefreshFailed: hasRequestFailed(result) }),
+    responses: results.map(getLastResponse),
     failure: findRequestFailure(results, isOnline) ?? (isFeedStale ? { kind: 'unavailable' } : undefined),
     observationTime: observationTimes.length > 0 ? Math.min(...observationTimes) : null,
   };

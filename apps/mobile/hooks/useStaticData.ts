@@ -19,6 +19,11 @@ export function useNetwork(): Network {
   return network;
 }
 
+/** For a screen's header, which is above its NetworkGate. */
+export function useOptionalNetwork(): Network | undefined {
+  return useStaticQuery(useDependencies().queries.network).data;
+}
+
 /** Returns `EMPTY_SCHEDULE` until a timetable has been downloaded: no screen depends on having one. */
 export function useSchedule(): Schedule {
   return useStaticQuery(useDependencies().queries.schedule).data ?? EMPTY_SCHEDULE;

@@ -8,16 +8,15 @@ import { Icon } from '@/components/ui/Icon';
 import { LineBadge } from '@/components/ui/LineBadge';
 import { StatusPill } from '@/components/ui/StatusPill';
 import { SPACING, TONE_TOKENS, type Tone } from '@/constants/theme';
+import { useMinutesUntil } from '@/hooks/useClock';
+import { useNetwork } from '@/hooks/useStaticData';
 import { formatLineNames } from '@/utils/format-lines';
 import { formatCount, joinLabelParts } from '@/utils/format-text';
 import { formatClockTime, formatSpokenMinutes } from '@/utils/format-time';
 import { RUSH_HOUR_PLUS_LABEL, RushHourPlusIcon } from './RushHourPlusIcon';
 
-interface ArrivalRowProps {
-  network: Network;
+export interface ArrivalRowProps {
   arrival: Arrival;
-  /** Passed instead of the current time, so that a clock tick renders only the rows whose countdown changes. */
-  minutes: number;
   /** Shows "Direct" or "Transfer", which only has a meaning for a trip. */
   hasTransferPill?: boolean;
   /** Text rather than an element, so that it is part of the row's accessibility label. */
@@ -32,7 +31,11 @@ function formatDetail({ kind, arrivalTime, cars }: Arrival): string | undefined 
   return cars ? formatCount(cars, 'car') : undefined;
 }
 
-function formatAccessibilityLabel({ network, arrival, minutes, hasTransferPill, footer }: ArrivalRowProps): string {
+function formatAccessibilityLabel(
+  network: Network,
+  minutes: number,
+  { arrival, hasTransferPill, footer }: ArrivalRowProps
+): string {
   return joinLabelParts([
     `${formatLineNames(network, [arrival.lineId])} to ${getStationName(network, arrival.endStationId)}`,
     minutes === 0 ? 'now' : formatSpokenMinutes(minutes),
@@ -44,7 +47,7 @@ function formatAccessibilityLabel({ network, arrival, minutes, hasTransferPill, 
   ]);
 }
 
-/** Compares `arrival` by value, because scheduled arrivals are rebuilt from the timetable on every tick. */
+/** Compares `arrival` by value, because scheduled arrivals are rebuilt from the timetable each time that a list is built. */
 function arePropsEqual(
   { arrival: previousArrival, ...previousProps }: ArrivalRowProps,
   { arrival: nextArrival, ...nextProps }: ArrivalRowProps
@@ -52,17 +55,11 @@ function arePropsEqual(
   return shallow(previousArrival, nextArrival) && shallow(previousProps, nextProps);
 }
 
+/** Reads the clock itself, so that a tick renders only the rows whose countdown changes. */
 export const ArrivalRow = memo(function ArrivalRow(props: ArrivalRowProps): ReactElement {
-  const {
-    network,
-    arrival,
-    minutes,
-    hasTransferPill,
-    footer,
-    footerTone = 'neutral',
-    accessibilityHint,
-    onPress,
-  } = props;
+  const { arrival, hasTransferPill, footer, footerTone = 'neutral', accessibilityHint, onPress } = props;
+  const network = useNetwork();
+  const minutes = useMinutesUntil(arrival.arrivalTime);
   const detail = formatDetail(arrival);
   return (
     <CountdownRow
@@ -71,7 +68,7 @@ export const ArrivalRow = memo(function ArrivalRow(props: ArrivalRowProps): Reac
       badge={<LineBadge network={network} lineId={arrival.lineId} />}
       title={getStationName(network, arrival.endStationId)}
       trailing={onPress && <Icon name="chevron-forward" color="textSubtle" />}
-      accessibilityLabel={formatAccessibilityLabel(props)}
+      accessibilityLabel={formatAccessibilityLabel(network, minutes, props)}
       accessibilityHint={accessibilityHint}
       onPress={onPress && (() => onPress(arrival))}
     >

@@ -8,6 +8,8 @@ import { useDeviceStatus } from '@/hooks/useStores';
 import { findRequestFailure, type RequestFailure } from '@/services/api/data-status';
 
 interface NetworkGateProps {
+  /** Renders nothing until the network is loaded, instead of the loading and failure states. */
+  isSilent?: boolean;
   children: ReactNode;
 }
 
@@ -19,10 +21,11 @@ function describeFailure(failure: RequestFailure): string {
 }
 
 /** Provides `useNetwork` to a screen's body. Only a first launch waits here, because the network is stored. */
-export function NetworkGate({ children }: NetworkGateProps): ReactElement {
+export function NetworkGate({ isSilent = false, children }: NetworkGateProps): ReactElement | null {
   const query = useStaticQuery(useDependencies().queries.network);
   const { isOnline } = useDeviceStatus();
   if (query.data) return <NetworkContext value={query.data}>{children}</NetworkContext>;
+  if (isSilent) return null;
 
   const failure = findRequestFailure([query], isOnline);
   return (

@@ -15,16 +15,18 @@ export type DataStatus = ({ kind: 'loading' | 'live' | 'stale' } | RequestFailur
 
 type RequestState = Pick<QueryObserverResult, 'error' | 'failureReason' | 'errorUpdatedAt' | 'dataUpdatedAt'>;
 
-/** Finds the failure of the latest attempt. It is reported while retries continue, and until a request succeeds. */
+/** Returns whether the latest attempt failed. It stays true while retries continue, and until a request succeeds. */
+export function hasRequestFailed({ failureReason, error, errorUpdatedAt, dataUpdatedAt }: RequestState): boolean {
+  return failureReason !== null || error !== null || errorUpdatedAt > dataUpdatedAt;
+}
+
 export function findRequestFailure(requests: RequestState[], isOnline: boolean): RequestFailure | undefined {
-  const failedRequest = requests.find(
-    ({ error, failureReason, errorUpdatedAt, dataUpdatedAt }) =>
-      failureReason ?? error ?? errorUpdatedAt > dataUpdatedAt
-  );
+  const failedRequest = requests.find(hasRequestFailed);
   if (!failedRequest) return undefined;
 
   const error = failedRequest.failureReason ?? failedRequest.error;
-  if (isClientError(error))
+  if (isClientError(error)) {
     return { kind: 'rejected', message: error.detail ?? `Request refused (error ${error.status})` };
+  }
   return { kind: isOnline ? 'unavailable' : 'offline' };
 }

@@ -1,0 +1,29 @@
+import type { Arrival } from '@pylon/core';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DataStatusPill } from '@/components/data/DataStatusPill';
+import { SPACING } from '@/constants/theme';
+import { useCurrentTime } from '@/hooks/useClock';
+import type { DataStatus } from '@/services/api/data-status';
+import { isServicePaused } from './board-state';
+
+interface BoardStatusProps {
+  status: DataStatus;
+  /** The timetable's next train if the board is empty. */
+  firstTrain: Arrival | undefined;
+}
+
+/** Heads a board. Overnight the feed has no trains to report, which must not read as a failure. */
+export function BoardStatus({ status, firstTrain }: BoardStatusProps): ReactElement | null {
+  const currentTime = useCurrentTime();
+  if (isServicePaused(firstTrain, currentTime)) return null;
+  return (
+    <View style={styles.container}>
+      <DataStatusPill status={status} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingTop: SPACING.sm },
+});
