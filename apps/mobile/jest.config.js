@@ -6,6 +6,7 @@ function createProject(platform, overrides) {
   // jest-expo does not apply React Compiler, which the app's build does.
   const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
   return {
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver',
     moduleNameMapper: {
