@@ -1,10 +1,15 @@
-import { addBreadcrumb, captureException, init } from '@sentry/react-native';
+import { addBreadcrumb, captureException, init, type ErrorEvent } from '@sentry/react-native';
 import type { ErrorReporter } from './error-reporter';
 
 const FAILED_REQUEST_CATEGORY = 'failed-request';
 
-/** UUIDs and station codes, which an error message can quote. */
-const RIDER_DATA_PATTERN = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}|\b[A-Z]\d\d\b/gi;
+/** Keeps each error's type and stack trace. Its message and properties can quote any value, such as a trip's name. */
+function removeErrorText(event: ErrorEvent): ErrorEvent {
+  delete event.message;
+  delete event.extra;
+  for (const exception of event.exception?.values ?? []) exception.value = '[redacted]';
+  return event;
+}
 
 /** Starts Sentry for unhandled JavaScript errors, with failed requests as the only breadcrumbs. */
 export function createSentryErrorReporter(dsn: string): ErrorReporter {
@@ -12,18 +17,12 @@ export function createSentryErrorReporter(dsn: string): ErrorReporter {
     dsn,
     // The native SDKs attach an installation id and request URLs to their events, which bypass the filters below.
     enableNative: false,
+    enableNativeNagger: false,
     enableAutoSessionTracking: false,
     sendClientReports: false,
     // The default breadcrumbs hold request URLs and console output.
     beforeBreadcrumb: breadcrumb => (breadcrumb.category === FAILED_REQUEST_CATEGORY ? breadcrumb : null),
-    beforeSend: event => {
-      // `extra` holds the properties of a thrown object.
-      delete event.extra;
-      for (const exception of event.exception?.values ?? []) {
-        exception.value = exception.value?.replace(RIDER_DATA_PATTERN, '[redacted]');
-      }
-      return event;
-    },
+    beforeSend: removeErrorText,
   });
   return {
     reportError: error => captureException(error),
