@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@pylon/core';
-import { create as createAxios, type AxiosRequestConfig } from 'axios';
+import { create as createAxios, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import * as z from 'zod';
 import type { ErrorReporter } from '@/services/monitoring/error-reporter';
 import { ApiError } from './api-error';
@@ -45,6 +45,13 @@ interface HttpClient {
 export function createHttpClient({ apiUrl, clock, errorReporter }: HttpClientOptions): HttpClient {
   const axios = createAxios({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS, validateStatus: null });
 
+  /** The native `timeout` works while JavaScript's timers are paused, but iOS restarts it whenever data arrives. */
+  function requestWithTimeout(request: HttpRequest): Promise<AxiosResponse<unknown>> {
+    const controller = new AbortController();
+    const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+    return axios.request<unknown>({ ...request, signal: controller.signal }).finally(() => clearTimeout(timer));
+  }
+
   function failRequest({ method, url }: HttpRequest, status: number | null, detail?: string): never {
     const failedRequest = { method, endpoint: url.split('/', 2).join('/'), status };
     errorReporter.recordFailedRequest(failedRequest);
@@ -53,7 +60,7 @@ export function createHttpClient({ apiUrl, clock, errorReporter }: HttpClientOpt
 
   async function sendRequest<Body>(request: HttpRequest, bodySchema: z.ZodType<Body>): Promise<HttpResponse<Body>> {
     const requestDeviceTime = clock.getDeviceTime();
-    const response = await axios.request<unknown>(request).catch(() => failRequest(request, null));
+    const response = await requestWithTimeout(request).catch(() => failRequest(request, null));
     if (response.status >= 300) {
       const problem = problemSchema.safeParse(response.data).data;
       failRequest(request, response.status, problem?.detail ?? problem?.title);

@@ -9,6 +9,8 @@ export interface StorageStatus {
 /** Storage for the rider's own data. A write never rejects: a failed one is kept for `retryWrites` and reported. */
 export interface MonitoredStorage extends KeyValueStorage {
   statusStore: StoreApi<StorageStatus>;
+  /** Clears `hasFailedRead` and runs `loaders`, whose reads set it again if they fail. */
+  retryReads: (loaders: (() => Promise<void>)[]) => Promise<void>;
   retryWrites: () => Promise<void>;
 }
 
@@ -40,6 +42,10 @@ export function monitorStorage(storage: KeyValueStorage): MonitoredStorage {
     getItem: key => storage.getItem(key).catch(reportFailedRead),
     setItem: writeItem,
     removeItem: key => writeItem(key, null),
+    retryReads: async loaders => {
+      statusStore.setState({ hasFailedRead: false });
+      await Promise.allSettled(loaders.map(load => load()));
+    },
     retryWrites: async () => {
       await Promise.all([...failedWrites].map(([key, value]) => writeItem(key, value)));
     },
