@@ -8,6 +8,8 @@ const KEEP_ALIVE_TIMEOUT_MS = 65 * SECOND_MS;
 /** Within the 10 s that container runtimes allow between SIGTERM and SIGKILL. */
 const DRAIN_TIMEOUT_MS = 5 * SECOND_MS;
 
+const IDLE_CHECK_INTERVAL_MS = 100;
+
 export interface HttpListener {
   port: number;
   /** Stops accepting connections and waits for the requests in progress. */
@@ -24,9 +26,13 @@ export async function startHttpListener(handler: RequestListener, host: string, 
   return {
     port: address.port,
     async close() {
-      const timer = setTimeout(() => server.closeAllConnections(), DRAIN_TIMEOUT_MS);
+      // `server.close` ends only the connections that are idle at this instant. The others would stay in use.
+      server.prependListener('request', (_request, response) => response.setHeader('Connection', 'close'));
+      const idleTimer = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+      const drainTimer = setTimeout(() => server.closeAllConnections(), DRAIN_TIMEOUT_MS);
       await once(server.close(), 'close');
-      clearTimeout(timer);
+      clearInterval(idleTimer);
+      clearTimeout(drainTimer);
     },
   };
 }

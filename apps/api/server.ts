@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import { collectDefaultMetrics, Registry } from 'prom-client';
 import type { Clock } from './clock';
 import type { ServerConfig } from './config/config';
+import { ConfigurationError, describeSystemError } from './config/configuration-error';
 import { createPool } from './db/connection';
 import { applyMigrations } from './db/migrate';
 import type { OperatorFeed } from './feeds/operator-feed';
@@ -79,7 +80,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   let apiListener: HttpListener | undefined;
   let metricsListener: HttpListener | undefined;
 
-  async function close(): Promise<void> {
+  async function releaseResources(): Promise<void> {
     await Promise.all([apiListener?.close(), metricsListener?.close(), replication.stop(), pruning.stop()]);
     await pool.end();
   }
@@ -92,12 +93,18 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     );
     apiListener = await startHttpListener(app, config.host, config.port);
   } catch (error) {
-    await close();
+    await releaseResources();
     const variables = metricsListener ? 'HOST and PORT' : 'METRICS_HOST and METRICS_PORT';
-    throw new Error(`Cannot listen on the address in ${variables}`, { cause: error });
+    throw new ConfigurationError(`Cannot listen on the address in ${variables} (${describeSystemError(error)}).`);
   }
 
   const ports = { port: apiListener.port, metricsPort: metricsListener.port };
   logger.info(ports, 'Listening');
-  return { ...ports, close };
+  return {
+    ...ports,
+    close() {
+      logger.info('Shutting down');
+      return releaseResources();
+    },
+  };
 }

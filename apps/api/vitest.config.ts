@@ -6,6 +6,7 @@ const TIMEOUT_MS = 120_000;
 export default defineConfig({
   test: {
     include: ['__tests__/**/*.test.ts'],
+    globalSetup: 'test/check-database.ts',
     testTimeout: TIMEOUT_MS,
     hookTimeout: TIMEOUT_MS,
     expect: { poll: { interval: 20, timeout: TIMEOUT_MS / 2 } },

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { ConfigurationError } from './configuration-error';
 
 const LOOPBACK_ADDRESS = '127.0.0.1';
 
@@ -14,15 +15,11 @@ const portSchema = createIntegerSchema(0, 65_535);
 
 const hostSchema = z.union([z.ipv4(), z.ipv6(), z.hostname()], 'expected an IP address or a host name');
 
-const proxyAddressSchema = z.union([
-  z.ipv4(),
-  z.ipv6(),
-  z.cidrv4(),
-  z.cidrv6(),
-  z.enum(['loopback', 'linklocal', 'uniquelocal']),
-]);
+const proxyAddressSchema = z
+  .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])])
+  .refine(address => !address.endsWith('/0'));
 
-/** Express's `trust proxy` values except `true`, with which any client could choose its own rate limit key. */
+/** Express's `trust proxy` values except those that trust every client to choose its own rate limit key. */
 const trustProxySchema = z.string().transform((text, context) => {
   if (/^\d+$/.test(text)) return Number(text);
   const addresses = text.toLowerCase().split(/\s*,\s*/);
@@ -82,7 +79,7 @@ function parseEnvironment<Config>(schema: z.ZodType<Config>, environment: NodeJS
   const result = schema.safeParse(normalizeEnvironment(environment));
   if (result.success) return result.data;
   const reasons = result.error.issues.map(issue => `${issue.path.join('.')}: ${issue.message}`);
-  throw new Error(`Missing or invalid environment variable. ${reasons.join('; ')}`);
+  throw new ConfigurationError(`Missing or invalid environment variable. ${reasons.join('; ')}`);
 }
 
 export function parseServerConfig(environment: NodeJS.ProcessEnv): ServerConfig {
@@ -91,4 +88,8 @@ export function parseServerConfig(environment: NodeJS.ProcessEnv): ServerConfig 
 
 export function parseWmataConfig(environment: NodeJS.ProcessEnv): WmataConfig {
   return parseEnvironment(wmataConfigSchema, environment);
+}
+
+export function parseProductionConfig(environment: NodeJS.ProcessEnv): ServerConfig & WmataConfig {
+  return parseEnvironment(serverConfigSchema.and(wmataConfigSchema), environment);
 }

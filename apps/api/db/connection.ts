@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@pylon/core';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { ConfigurationError, describeSystemError } from '../config/configuration-error';
 
 /** Below the app's request timeout of 8 s, so that a rider gets a 503 response when PostgreSQL does not answer. */
 export const DATABASE_TIMEOUT_MS = 5 * SECOND_MS;
@@ -16,7 +17,10 @@ export async function openConnection(config: pg.ClientConfig): Promise<pg.Client
     return client;
   } catch (error) {
     const address = `${client.host}:${client.port}`;
-    throw new Error(`Cannot connect to PostgreSQL at ${address}; start it or correct DATABASE_URL`, { cause: error });
+    const reason = describeSystemError(error);
+    throw new ConfigurationError(
+      `Cannot connect to PostgreSQL at ${address} (${reason}). Start it or correct DATABASE_URL.`
+    );
   }
 }
 

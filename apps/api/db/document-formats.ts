@@ -37,7 +37,7 @@ interface DocumentFormat<Name extends DocumentName> {
   name: Name;
   /** Increment it when the meaning of the document changes. A stored document of another version is ignored. */
   version: number;
-  schema: z.ZodType<SharedState[Name]>;
+  schema: z.ZodType<SharedState[Name], SharedState[Name]>;
 }
 
 type AnyDocumentFormat = { [Name in DocumentName]: DocumentFormat<Name> }[DocumentName];

@@ -31,8 +31,8 @@ export async function readDocuments(
   let changes: SharedState = {};
   for (const { name, formatVersion, body } of rows) {
     const format = DOCUMENT_FORMATS.find(format => format.name === name && format.version === formatVersion);
-    const result = format?.schema.safeParse(body);
-    if (result?.success) changes = { ...changes, [name]: result.data };
+    // zod's copy has another key order than the poller's original, and would give responses another ETag.
+    if (format?.schema.safeParse(body).success) changes = { ...changes, [name]: body };
     else logger.warn({ document: name, formatVersion }, 'Ignored a stored document of an unknown format');
   }
   return { changes, revision: Math.max(revision, ...rows.map(row => Number(row.revision))) };

@@ -9,7 +9,7 @@ export interface TemporaryDatabase {
   drop: () => Promise<void>;
 }
 
-function getServerUrl(): string {
+export function getServerUrl(): string {
   return parseServerConfig(loadDevelopmentEnvironment()).databaseUrl;
 }
 

@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@pylon/core';
+import { FeedHttpError } from '../feeds/feed-http-error';
 import type { FeedName } from '../feeds/feed-source';
-import { WmataHttpError } from '../feeds/wmata-feed';
 
 /** Each feed comes after those that it depends on. */
 export const FEED_NAMES: FeedName[] = [
@@ -43,7 +43,7 @@ const REFUSAL_STATUSES = [401, 403, 429];
 /** Returns the delay after `failureCount` consecutive failures, the last of which was `error`. */
 export function getRetryDelayMs(schedule: FeedSchedule, failureCount: number, error: unknown): number {
   const { intervalMs, retryDelayMs } = schedule;
-  const isRefusal = error instanceof WmataHttpError && REFUSAL_STATUSES.includes(error.status);
+  const isRefusal = error instanceof FeedHttpError && REFUSAL_STATUSES.includes(error.status);
   if (!isRefusal && !retryDelayMs) return intervalMs;
 
   const backoffMs = (retryDelayMs ?? 2 * intervalMs) * 2 ** (failureCount - 1);

@@ -78,8 +78,8 @@ function buildSnapshot(state: SharedState, time: number, previousSnapshot?: Snap
 }
 
 function hasExpired(snapshot: Snapshot, time: number): boolean {
-  const hasBecomeStale = snapshot.isForecastLive && !isLive(snapshot.forecast, time);
-  return hasBecomeStale || Math.abs(time - snapshot.time) >= MAX_SNAPSHOT_AGE_MS;
+  const hasLivenessChanged = snapshot.isForecastLive !== isLive(snapshot.forecast, time);
+  return hasLivenessChanged || Math.abs(time - snapshot.time) >= MAX_SNAPSHOT_AGE_MS;
 }
 
 /** The reader returns the same snapshot until the store changes or the snapshot expires. */

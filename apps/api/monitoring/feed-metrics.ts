@@ -1,6 +1,6 @@
 import { Counter, Histogram, type Registry } from 'prom-client';
+import { FeedHttpError } from '../feeds/feed-http-error';
 import type { FeedName } from '../feeds/feed-source';
-import { WmataHttpError } from '../feeds/wmata-feed';
 import type { AccuracySample } from '../predictions/accuracy';
 
 /** What the poller measures. A follower's values do not change. */
@@ -47,7 +47,7 @@ export function createFeedMetrics(registry: Registry): FeedMetrics {
 
   return {
     recordRequest: feed => requests.inc({ feed }),
-    recordError: (feed, error) => errors.inc({ feed, status: error instanceof WmataHttpError ? error.status : 'none' }),
+    recordError: (feed, error) => errors.inc({ feed, status: error instanceof FeedHttpError ? error.status : 'none' }),
     recordDroppedRows: (feed, rowCount) => droppedRows.inc({ feed }, rowCount),
     recordAccuracy(samples) {
       for (const { predictor, horizon, errorSeconds, isWithinTolerance } of samples) {

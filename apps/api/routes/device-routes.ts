@@ -7,6 +7,9 @@ import { HttpError } from './problem';
 /** A registration with the longest token is about 600 bytes. */
 const MAX_BODY_BYTES = 2048;
 
+/** Reads the body as JSON whatever its `Content-Type`, which `curl --data` sets to a form's. */
+const parseJsonBody = express.json({ limit: MAX_BODY_BYTES, type: () => true });
+
 function throwUnavailableError(cause: unknown): never {
   throw new HttpError(503, 'Device registration is unavailable', { cause });
 }
@@ -15,7 +18,7 @@ function throwUnavailableError(cause: unknown): never {
 export function createDeviceRouter(devices: DeviceRegistry): Router {
   const router = Router();
 
-  router.put('/devices/:deviceId', express.json({ limit: MAX_BODY_BYTES }), async (request, response) => {
+  router.put('/devices/:deviceId', parseJsonBody, async (request, response) => {
     const { deviceId } = parseParameters(devicePathSchema, request.params);
     const registration = parseParameters(deviceRegistrationSchema, request.body);
     await devices.registerDevice(deviceId, registration).catch(throwUnavailableError);

@@ -1,4 +1,4 @@
-import { directionSchema, findLine, findStationGroup, getElement, type Network } from '@pylon/core';
+import { directionSchema, findLine, findStationGroup, getElement, isSameStation, type Network } from '@pylon/core';
 import * as z from 'zod';
 import { createParameterError } from './problem';
 
@@ -13,7 +13,7 @@ const lineIdSchema = filterSchema.describe('Only this line, such as RD');
 export const predictionsQuerySchema = z.object({
   stationId: textSchema.describe('A station code, such as A01. Either code of a two-level station lists both levels'),
   lineId: lineIdSchema,
-  toId: filterSchema.describe('Only the trains that move a rider toward this station'),
+  toId: filterSchema.describe('Only the trains that go on to stop at this station'),
 });
 
 export const trainsQuerySchema = z.object({ lineId: lineIdSchema });
@@ -56,6 +56,9 @@ export function parseQuery<Query extends NetworkQuery>(
     if (stationId !== undefined && !findStationGroup(network, stationId)) {
       throw createParameterError(parameter, 'Expected a station id from /stations');
     }
+  }
+  if (query.stationId && query.toId && isSameStation(network, query.stationId, query.toId)) {
+    throw createParameterError('toId', 'Expected a station other than stationId');
   }
   if (query.lineId !== undefined && !findLine(network, query.lineId)) {
     throw createParameterError('lineId', 'Expected a line id from /lines');

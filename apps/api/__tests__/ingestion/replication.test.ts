@@ -1,0 +1,136 @@
+import { randomUUID } from 'node:crypto';
+import { SECOND_MS } from '@pylon/core';
+import { describe, expect } from 'vitest';
+import { advanceTrains, buildRegistration, test } from '../../test/server-fixtures';
+
+function startReplica(deployment, databaseUrl = deployment.databaseUrl) {
+  return deployment.startLiveReplica({
+    repeatedFeeds: ['train-positions'],
+    environment: { DATABASE_URL: databaseUrl },
+  });
+}
+
+/** Has WMATA report new positions, and expects each of `replicas` to serve them. */
+async function expectNextObservation(deployment, ...replicas) {
+  advanceTrains(deployment, 5 * SECOND_MS);
+  for (const replica of replicas)
+    await expect.poll(() => replica.getObservationTime('/trains')).toBe(deployment.clock());
+}
+
+async function waitForLog(replica, message) {
+  await expect.poll(() => replica.listLogEntries().map(entry => entry.msg)).toContain(message);
+}
+
+test('a follower serves the same bodies as the poller', async ({ deployment }) => {
+  const poller = await startReplica(deployment);
+  const follower = await startReplica(deployment);
+  await expectNextObservation(deployment, poller, follower);
+
+  const paths = [
+    '/stations',
+    '/lines',
+    '/timetable',
+    '/predictions?stationId=A01',
+    '/trains',
+    '/segments',
+    '/alerts',
+    '/outages',
+  ];
+  for (const path of paths)
+    expect(await follower.getHeader(path, 'ETag'), path).toBe(await poller.getHeader(path, 'ETag'));
+});
+
+test('polls overwrite the stored documents instead of adding rows', async ({ deployment }) => {
+  const poller = await startReplica(deployment);
+  await expectNextObservation(deployment, poller);
+  await expectNextObservation(deployment, poller);
+  await poller.close();
+
+  expect(await deployment.queryRows('SELECT name FROM documents')).toHaveLength(7);
+});
+
+describe('after a restart', () => {
+  test('trains keep their ids', async ({ deployment }) => {
+    const firstReplica = await startReplica(deployment);
+    const trainIds = await firstReplica.listTrainIds();
+    await firstReplica.close();
+    advanceTrains(deployment, 20 * SECOND_MS);
+
+    const secondReplica = await startReplica(deployment);
+    await expectNextObservation(deployment, secondReplica);
+    expect(await secondReplica.listTrainIds()).toEqual(trainIds);
+  });
+
+  test.for([
+    ['of another format version', 'format_version = 999'],
+    ['that fail validation', `body = '"invalid"'`],
+  ])('stored documents %s are fetched again', async ([, assignment], { deployment }) => {
+    await (await startReplica(deployment)).close();
+    await deployment.queryRows(`UPDATE documents SET ${assignment}`);
+
+    const replica = await startReplica(deployment);
+    await waitForLog(replica, 'Ignored a stored document of an unknown format');
+    expect(await replica.listTrainIds()).toHaveLength(6);
+  });
+});
+
+describe('while PostgreSQL is down', () => {
+  test('the poller stays ready and serves new positions', async ({ deployment, databaseProxy }) => {
+    const poller = await startReplica(deployment, databaseProxy.url);
+    databaseProxy.startOutage();
+    await waitForLog(poller, 'Lost the connection to PostgreSQL');
+    deployment.advanceTime(20 * SECOND_MS);
+
+    await expectNextObservation(deployment, poller);
+    expect(await poller.getStatus('/health/ready')).toBe(200);
+  });
+
+  test.for(['PUT', 'DELETE'])(
+    '%s /devices is a 503 until it returns',
+    async (method, { deployment, databaseProxy }) => {
+      const poller = await startReplica(deployment, databaseProxy.url);
+      const init = { method, body: JSON.stringify(buildRegistration()) };
+      const getStatus = async () => (await poller.sendRequest(`/devices/${randomUUID()}`, init)).status;
+
+      databaseProxy.startOutage();
+      expect(await getStatus()).toBe(503);
+      databaseProxy.endOutage();
+      expect(await getStatus()).toBe(204);
+    }
+  );
+
+  test('a follower is not ready from 15 s on, until it reconnects', async ({ deployment, databaseProxy }) => {
+    await startReplica(deployment);
+    const follower = await startReplica(deployment, databaseProxy.url);
+    databaseProxy.startOutage();
+    await waitForLog(follower, 'Lost the connection to PostgreSQL');
+
+    deployment.advanceTime(15 * SECOND_MS);
+    expect(await follower.getStatus('/health/ready')).toBe(200);
+    deployment.advanceTime(1);
+    expect(await follower.getStatus('/health/ready')).toBe(503);
+    databaseProxy.endOutage();
+    await expect.poll(() => follower.getStatus('/health/ready')).toBe(200);
+  });
+
+  test('replicas share positions again once it returns', async ({ deployment, databaseProxy }) => {
+    const poller = await startReplica(deployment, databaseProxy.url);
+    const follower = await startReplica(deployment, databaseProxy.url);
+    databaseProxy.startOutage();
+    await waitForLog(follower, 'Lost the connection to PostgreSQL');
+    databaseProxy.endOutage();
+
+    await expectNextObservation(deployment, poller, follower);
+  });
+});
+
+test('a poller that was cut off becomes a follower of its successor', async ({ deployment, databaseProxy }) => {
+  const firstReplica = await startReplica(deployment, databaseProxy.url);
+  const secondReplica = await startReplica(deployment);
+  databaseProxy.startOutage();
+  await waitForLog(secondReplica, 'Elected as the poller');
+  databaseProxy.endOutage();
+
+  await expect.poll(() => firstReplica.getMetric('pylon_poller')).toBe(0);
+  await expectNextObservation(deployment, firstReplica);
+});

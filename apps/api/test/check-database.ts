@@ -1,0 +1,7 @@
+import { withConnection } from '../db/connection';
+import { getServerUrl } from '../dev/database';
+
+/** Runs before the tests, so that an unreachable PostgreSQL is one error instead of one for each test. */
+export default async function checkDatabase() {
+  await withConnection(getServerUrl(), client => client.query('SELECT 1'));
+}
