@@ -16,3 +16,9 @@ test('a name of 40 multi-code-point emoji is accepted', () => {
 test('a name of 41 characters is rejected', () => {
   expect(tripNameSchema.safeParse('a'.repeat(41)).error?.issues[0]?.message).toBe('Use 40 characters or fewer');
 });
+
+test('a name of one character with thousands of combining marks is too long', () => {
+  const { error } = tripNameSchema.safeParse(`e${'\u0301'.repeat(5000)}`);
+
+  expect(error?.issues).toMatchObject([{ message: 'Use 40 characters or fewer' }]);
+});

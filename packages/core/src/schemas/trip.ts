@@ -5,6 +5,11 @@ import { directionSchema, idSchema, isoTimeSchema } from './primitives';
 export const MAX_TRIP_NAME_LENGTH = 40;
 export const MAX_FAVORITE_COUNT = 50;
 
+/** One character can have any number of combining marks, and Android cannot read back a stored row over 2 MB. */
+const MAX_TRIP_NAME_CODE_UNITS = 1000;
+
+const NAME_TOO_LONG_MESSAGE = `Use ${MAX_TRIP_NAME_LENGTH} characters or fewer`;
+
 /** Counts the characters of the trimmed `name` as a reader does: an emoji or an accented letter is one. */
 export function getTripNameLength(name: string): number {
   return countGraphemes(name.trim());
@@ -15,7 +20,8 @@ export const tripNameSchema = z
   .string()
   .trim()
   .min(1, 'Enter a name')
-  .refine(name => getTripNameLength(name) <= MAX_TRIP_NAME_LENGTH, `Use ${MAX_TRIP_NAME_LENGTH} characters or fewer`);
+  .max(MAX_TRIP_NAME_CODE_UNITS, { error: NAME_TOO_LONG_MESSAGE, abort: true })
+  .refine(name => getTripNameLength(name) <= MAX_TRIP_NAME_LENGTH, NAME_TOO_LONG_MESSAGE);
 
 /** A ride on one train. `lineId` is one of the lines that serve it; on shared track, others do too. */
 export const legSchema = z.object({
