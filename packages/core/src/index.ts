@@ -6,6 +6,7 @@ export { formatConnectionWait, type Connection, type ConnectionLabel } from './a
 export { mergeArrivals, mergeArrivalsByEndStation } from './arrivals/merge-arrivals';
 export * from './arrivals/next-train';
 export { filterTowardDestination } from './arrivals/toward-destination';
+export * from './arrivals/transfer-boards';
 export * from './collections';
 export * from './delays/delay-ahead';
 export * from './heat-map/heat-map';

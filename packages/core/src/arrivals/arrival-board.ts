@@ -47,7 +47,11 @@ export function buildStationBoards(
 }
 
 /** Without fresh live trains, scheduled ones are listed whatever `showScheduled` says. */
-function buildBoard(arrivals: Arrival[], response: ArrivalsResponse | undefined, context: RiderContext): ArrivalBoard {
+export function buildBoard(
+  arrivals: Arrival[],
+  response: ArrivalsResponse | undefined,
+  context: RiderContext
+): ArrivalBoard {
   const { live, scheduled } = splitByKind(sortByArrivalTime(arrivals));
   const hasLiveData = live.length > 0 && isFreshResponse(response, context.currentTime);
   return { live, scheduled: context.settings.showScheduled || !hasLiveData ? scheduled : [] };
