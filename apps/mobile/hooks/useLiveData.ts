@@ -1,4 +1,5 @@
 import {
+  getServiceStatus,
   isStale,
   MINUTE_MS,
   SECOND_MS,
@@ -14,7 +15,7 @@ import { useQuery } from '@tanstack/react-query';
 import { SLOW_DATA_LIFETIME_MS } from '@/services/api/queries';
 import { useDependencies } from './useDependencies';
 import { getLastResponse, useLiveQueries, type LiveData, type PollingPolicy } from './useLiveQueries';
-import { useNetwork } from './useStaticData';
+import { useNetwork, useSchedule } from './useStaticData';
 import { useSettings } from './useStores';
 
 /** The server and the phone each poll these once a minute, so up to two minutes of age is normal. */
@@ -34,10 +35,16 @@ function useTrainDataPolicy(): PollingPolicy {
 export function useArrivals(stationIds: string[]): LiveData<Arrival> {
   const { queries } = useDependencies();
   const network = useNetwork();
-  return useLiveQueries(
+  const schedule = useSchedule();
+  const arrivals = useLiveQueries(
     stationIds.map(stationId => queries.getArrivalsQuery(network, stationId)),
     useTrainDataPolicy()
   );
+  const { kind, observationTime } = arrivals.status;
+  // No train at all while the timetable has some is a failed feed, not an empty railway.
+  const isEmpty = kind === 'live' && observationTime !== null && arrivals.data?.length === 0;
+  const hasFeedFailed = isEmpty && getServiceStatus(schedule, stationIds, observationTime).kind === 'running';
+  return hasFeedFailed ? { ...arrivals, status: { kind: 'unavailable', observationTime: null } } : arrivals;
 }
 
 /** Reads a station's last response without requesting it, for a row whose list does the polling. */

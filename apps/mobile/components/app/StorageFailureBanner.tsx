@@ -3,23 +3,36 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { SCREEN_GUTTER, SPACING } from '@/constants/theme';
 import { useDependencies } from '@/hooks/useDependencies';
-import { useStorageStatus } from '@/hooks/useStores';
+import { useFavorites, useSettings, useStorageStatus } from '@/hooks/useStores';
 import { createThemedStyles, useThemedStyles } from '@/hooks/useThemedStyles';
 
-/** Appears below every screen while a change exists only in memory. */
+/** Appears below every screen while a change exists only in memory, or stored data could not be read. */
 export function StorageFailureBanner(): ReactElement | null {
   const styles = useThemedStyles(themedStyles);
   const { riderStorage } = useDependencies();
-  const { hasFailedWrite } = useStorageStatus();
-  if (!hasFailedWrite) return null;
+  const { loadFavorites } = useFavorites();
+  const { loadSettings } = useSettings();
+  const { hasFailedRead, hasFailedWrite } = useStorageStatus();
+  if (!hasFailedRead && !hasFailedWrite) return null;
+
+  // A failed write comes first, because loading again would drop the unsaved change.
   return (
     <SafeAreaView edges={['bottom']} accessibilityRole="alert" aria-live="assertive" style={styles.container}>
-      <NoticeBanner
-        tone="critical"
-        title="Couldn’t save your changes"
-        message="They last only until Pylon closes. Free up some space on your phone."
-        action={{ label: 'Save again', onPress: () => void riderStorage.retryWrites() }}
-      />
+      {hasFailedWrite ? (
+        <NoticeBanner
+          tone="critical"
+          title="Couldn’t save your changes"
+          message="They last only until Pylon closes. Free up some space on your phone."
+          action={{ label: 'Save again', onPress: () => void riderStorage.retryWrites() }}
+        />
+      ) : (
+        <NoticeBanner
+          tone="warning"
+          title="Couldn’t load your favorites and settings"
+          message="Nothing has been deleted."
+          action={{ label: 'Load again', onPress: () => void riderStorage.retryReads([loadFavorites, loadSettings]) }}
+        />
+      )}
     </SafeAreaView>
   );
 }

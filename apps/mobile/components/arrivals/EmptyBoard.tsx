@@ -4,7 +4,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { useCurrentTime } from '@/hooks/useClock';
 import type { DataStatus } from '@/services/api/data-status';
-import { formatDayAndTime } from '@/utils/format-time';
+import { formatFirstTrain } from '@/utils/format-time';
 import { isServicePaused } from './board-state';
 
 interface EmptyBoardProps {
@@ -18,7 +18,7 @@ interface EmptyBoardProps {
 export function EmptyBoard({ status, firstTrain, onRetry }: EmptyBoardProps): ReactElement {
   const currentTime = useCurrentTime();
   if (isServicePaused(firstTrain, currentTime)) {
-    const message = `First train: ${formatDayAndTime(firstTrain.arrivalTime, currentTime)}`;
+    const message = formatFirstTrain(firstTrain.arrivalTime, currentTime);
     return <EmptyState icon="moon-outline" title="No service at this hour" message={message} />;
   }
   if (status.kind === 'loading' || status.kind === 'stale') return <SkeletonRows rowCount={3} />;

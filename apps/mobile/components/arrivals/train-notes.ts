@@ -1,10 +1,23 @@
-import { findLastTrainWarning, getStationName, type Arrival, type Leg, type RiderContext } from '@pylon/core';
+import {
+  findLastTrainWarning,
+  getStationName,
+  type Arrival,
+  type ConnectionLabel,
+  type Leg,
+  type RiderContext,
+} from '@pylon/core';
 import type { Tone } from '@/constants/theme';
 
 export interface TrainNote {
   text: string;
   tone: Tone;
 }
+
+export const CONNECTION_TONES: Record<ConnectionLabel, Tone> = {
+  walk: 'positive',
+  hurry: 'warning',
+  'may miss': 'critical',
+};
 
 /** Describes `departure` if it is the day's last one that completes `legs`, or a later one that does not. */
 export function describeLastTrain(legs: Leg[], departure: Arrival, context: RiderContext): TrainNote | undefined {

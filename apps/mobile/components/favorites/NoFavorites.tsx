@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+import { EmptyState } from '@/components/ui/EmptyState';
+
+export function NoFavorites(): ReactElement {
+  return (
+    <EmptyState
+      icon="bookmark-outline"
+      title="No saved trips yet"
+      message="Plan a trip and save it to see its next train on Home."
+    />
+  );
+}

@@ -1,0 +1,28 @@
+import { listLegLineIds, type Leg, type Network } from '@pylon/core';
+import { Fragment, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { LineBadgeList } from '@/components/ui/LineBadgeList';
+import { ICON_SIZES } from '@/constants/theme';
+
+interface LegBadgesProps {
+  network: Network;
+  legs: Leg[];
+}
+
+export function LegBadges({ network, legs }: LegBadgesProps): ReactElement {
+  return (
+    <View style={styles.legs}>
+      {legs.map((leg, index) => (
+        <Fragment key={index}>
+          {index > 0 && <Icon name="chevron-forward" size={ICON_SIZES.inline} color="textSubtle" />}
+          <LineBadgeList network={network} lineIds={listLegLineIds(network, leg)} />
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  legs: { flexDirection: 'row', flexShrink: 1, flexWrap: 'wrap', alignItems: 'center', gap: 2 },
+});

@@ -1,0 +1,47 @@
+import {
+  findFirstTripTrain,
+  findNextTrain,
+  type Arrival,
+  type ArrivalsResponse,
+  type Leg,
+  type RiderContext,
+  type ServiceChange,
+  type Trip,
+} from '@pylon/core';
+import { isServicePaused } from '@/components/arrivals/board-state';
+import { describeLastTrain, type TrainNote } from '@/components/arrivals/train-notes';
+import { formatClockTime, formatFirstTrain } from '@/utils/format-time';
+
+interface FavoriteSummary {
+  /** The legs that run today. */
+  legs: Leg[];
+  nextTrain: Arrival | undefined;
+  /** The most important thing to know besides the countdown. */
+  note: TrainNote | undefined;
+}
+
+function describeNextTrain(legs: Leg[], nextTrain: Arrival | undefined, context: RiderContext): TrainNote | undefined {
+  if (nextTrain?.kind === 'scheduled') {
+    return { text: `Scheduled ${formatClockTime(nextTrain.arrivalTime)}`, tone: 'neutral' };
+  }
+  const firstTrain = nextTrain ? undefined : findFirstTripTrain(legs, context);
+  if (!isServicePaused(firstTrain, context.currentTime)) return undefined;
+  const firstTrainText = formatFirstTrain(firstTrain.arrivalTime, context.currentTime);
+  return { text: `No service at this hour. ${firstTrainText}`, tone: 'neutral' };
+}
+
+export function summarizeFavorite(
+  favorite: Trip,
+  serviceChange: ServiceChange | undefined,
+  response: ArrivalsResponse | undefined,
+  context: RiderContext
+): FavoriteSummary {
+  if (serviceChange?.replannedTrip === null) {
+    return { legs: favorite.legs, nextTrain: undefined, note: { text: 'No rail route today', tone: 'critical' } };
+  }
+  const { legs } = serviceChange?.replannedTrip ?? favorite;
+  const nextTrain = findNextTrain(legs, response, context);
+  const lastTrainNote = nextTrain && describeLastTrain(legs, nextTrain, context);
+  const changeNote: TrainNote | undefined = serviceChange && { text: 'Different route today', tone: 'warning' };
+  return { legs, nextTrain, note: lastTrainNote ?? changeNote ?? describeNextTrain(legs, nextTrain, context) };
+}
