@@ -1,11 +1,8 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, SERVICE_TIME_ZONE } from '@pylon/core';
+import { DAY_MS, formatClockTime, HOUR_MS, MINUTE_MS, SERVICE_TIME_ZONE } from '@pylon/core';
 import { formatCount } from '@/utils/format-text';
 
-const CLOCK_FORMAT = new Intl.DateTimeFormat('en-US', {
-  timeZone: SERVICE_TIME_ZONE,
-  hour: 'numeric',
-  minute: '2-digit',
-});
+export { formatClockTime };
+
 const DAY_FORMAT = new Intl.DateTimeFormat('en-US', {
   timeZone: SERVICE_TIME_ZONE,
   weekday: 'short',
@@ -24,11 +21,6 @@ const RELATIVE_DAY_NAMES = new Map([
   [0, 'Today'],
   [1, 'Tomorrow'],
 ]);
-
-/** Formats `time` in Eastern time: "3:04 PM". */
-export function formatClockTime(time: number): string {
-  return CLOCK_FORMAT.format(time);
-}
 
 /** Counts calendar days, so that the 23- and 25-hour days of daylight saving time count as one. */
 function getEpochDay(time: number): number {

@@ -17,7 +17,7 @@ const TEXT_TOKENS: ColorToken[] = [
 describe.each([
   ['light', LIGHT_THEME],
   ['dark', DARK_THEME],
-])('the %s theme meets WCAG AA', (_name, { colors, bandColors }) => {
+])('the %s theme meets WCAG AA', (_name, { colors, bandColors, bandTints }) => {
   function listFailingPairs(foregrounds: ColorToken[], backgrounds: ColorToken[], minContrast = MIN_TEXT_CONTRAST) {
     return foregrounds.flatMap(foreground =>
       backgrounds
@@ -44,5 +44,13 @@ describe.each([
 
   it.each(Object.entries(bandColors))('for the %s band on the base surface', (_band, color) => {
     expect(getContrastRatio(color, colors.surfaceBase)).toBeGreaterThanOrEqual(MIN_GRAPHIC_CONTRAST);
+  });
+
+  it.each(['slow', 'delayed', 'severe'] as const)('for the %s band on its tint', band => {
+    expect(getContrastRatio(bandColors[band], bandTints[band]!)).toBeGreaterThanOrEqual(MIN_GRAPHIC_CONTRAST);
+  });
+
+  it.each(Object.entries(bandTints))('for muted text on the tint of the %s band', (_band, tint) => {
+    expect(getContrastRatio(colors.textMuted, tint)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
   });
 });

@@ -7,6 +7,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SPACING } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/useClock';
 import type { HeatMap } from '@/hooks/useHeatMap';
+import { createThemedStyles, useThemedStyles } from '@/hooks/useThemedStyles';
 import { formatLineNames } from '@/utils/format-lines';
 import { formatDayAndTime } from '@/utils/format-time';
 import { LinePicker } from './LinePicker';
@@ -25,6 +26,7 @@ interface HeatMapHeaderProps {
 
 export function HeatMapHeader({ network, line, direction, heatMap, onChange }: HeatMapHeaderProps): ReactElement {
   const { status, servicePause, updateTime } = heatMap;
+  const styles = useThemedStyles(themedStyles);
   const currentTime = useCurrentTime();
   const directionOptions = DIRECTIONS.map(value => {
     const terminalNames = listTerminalIds(line, value).map(stationId => getStationName(network, stationId));
@@ -51,8 +53,13 @@ export function HeatMapHeader({ network, line, direction, heatMap, onChange }: H
   );
 }
 
-const styles = StyleSheet.create({
-  header: { gap: SPACING.md, paddingBottom: SPACING.sm },
+const themedStyles = createThemedStyles(({ colors }) => ({
+  header: {
+    gap: SPACING.md,
+    paddingBottom: SPACING.sm,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.strokeDivider,
+  },
   status: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -60,4 +67,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.xs,
   },
-});
+}));

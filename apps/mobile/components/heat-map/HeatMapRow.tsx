@@ -102,5 +102,5 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.xs,
   },
   legEnd: { marginBottom: SPACING.md },
-  legLabel: { marginLeft: 'auto' },
+  legLabel: { marginLeft: 'auto', marginVertical: -2 },
 });

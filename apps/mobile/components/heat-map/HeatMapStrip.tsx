@@ -24,8 +24,11 @@ interface HeatMapStripProps {
   header: ReactNode;
 }
 
-function formatSectionLabel(network: Network, { section: { branchTerminalId } }: HeatMapStop): string {
-  return branchTerminalId === undefined ? 'Both branches' : `${getStationName(network, branchTerminalId)} branch`;
+/** Labels the first stop of a branch, and of the shared track that follows the branches. */
+function findSectionLabel(network: Network, { section }: HeatMapStop, previousStop?: HeatMapStop): string | undefined {
+  if (section === previousStop?.section) return undefined;
+  if (section.branchTerminalId !== undefined) return `${getStationName(network, section.branchTerminalId)} branch`;
+  return previousStop ? 'Both branches' : undefined;
 }
 
 /** Scrolls to the rider's leg once, when that is first laid out. Give each line, direction and leg its own `key`. */
@@ -57,7 +60,7 @@ export function HeatMapStrip({ heatMap, header }: HeatMapStripProps): ReactEleme
   }
 
   return (
-    <ScreenScrollView ref={scrollViewRef} refreshControl={refreshControl}>
+    <ScreenScrollView testID="heat-map" ref={scrollViewRef} refreshControl={refreshControl}>
       {header}
       {isLoading ? (
         <SkeletonRows />
@@ -70,11 +73,12 @@ export function HeatMapStrip({ heatMap, header }: HeatMapStripProps): ReactEleme
           </View>
           {stops.map((stop, index) => {
             const previousStop = stops[index - 1];
+            const sectionLabel = findSectionLabel(network, stop, previousStop);
             return (
               <View key={stop.key} onLayout={event => handleStopLayout(stop.key, event.nativeEvent.layout.y)}>
-                {previousStop && previousStop.section !== stop.section && (
+                {sectionLabel !== undefined && (
                   <View style={styles.sectionLabel}>
-                    <SectionLabel label={formatSectionLabel(network, stop)} hasRule />
+                    <SectionLabel label={sectionLabel} hasRule />
                   </View>
                 )}
                 <HeatMapRow
@@ -96,6 +100,6 @@ export function HeatMapStrip({ heatMap, header }: HeatMapStripProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  legend: { gap: SPACING.md, marginTop: SPACING.md, marginBottom: SPACING.xxl },
+  legend: { gap: SPACING.md, marginBottom: SPACING.xxl },
   sectionLabel: { marginBottom: SPACING.lg },
 });

@@ -28,7 +28,8 @@ function findDelaySummary(network: Network, stops: HeatMapStop[]): Summary | und
   if (!worstStop) return undefined;
   const { key, stationId, segment } = worstStop;
   const location = `${getStationName(network, stationId)} to ${getStationName(network, segment.toStationId)}`;
-  const message = otherStops.length > 0 ? `${location}, and ${otherStops.length} more` : location;
+  const message =
+    otherStops.length > 0 ? `${location}\nand ${formatCount(otherStops.length, 'more segment')}` : location;
   if (segment.band === 'severe') return { title: 'Severe delay', color: 'statusCritical', message, stopKey: key };
   const title = segment.band === 'delayed' ? 'Trains delayed' : 'Running slowly';
   return { title, color: 'statusWarning', message, stopKey: key };
@@ -75,6 +76,6 @@ export function HeatMapSummary({ heatMap, onShowStop }: HeatMapSummaryProps): Re
 }
 
 const styles = StyleSheet.create({
-  row: { paddingTop: 0, paddingBottom: SPACING.md },
+  row: { paddingVertical: SPACING.md, borderBottomWidth: 0 },
   text: { flex: 1 },
 });

@@ -16,6 +16,7 @@ import { ArrivalList, type ArrivalSection } from '@/components/arrivals/ArrivalL
 import { isBoardEmpty } from '@/components/arrivals/board-state';
 import { BoardStatus } from '@/components/arrivals/BoardStatus';
 import { EmptyBoard } from '@/components/arrivals/EmptyBoard';
+import { AppText } from '@/components/ui/AppText';
 import { LineBadgeList } from '@/components/ui/LineBadgeList';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SPACING } from '@/constants/theme';
@@ -75,10 +76,14 @@ export function StationBoard({ stationId }: StationBoardProps): ReactElement {
         boardName === 'departures' ? formatEndStationPrediction(arrival, trains.data ?? [], context) : 'Ends here',
     }),
   };
+  const lineNames = formatLineNames(network, lineIds);
   const header = (
     <View style={styles.header}>
-      <View accessible accessibilityLabel={formatLineNames(network, lineIds)}>
+      <View accessible accessibilityLabel={lineNames} style={styles.lines}>
         <LineBadgeList network={network} lineIds={lineIds} />
+        <AppText variant="metadata" color="textMuted">
+          {lineNames}
+        </AppText>
       </View>
       <StationOutages outages={listStationOutages(network, outages.data ?? [], stationId)} status={outages.status} />
       {hasTerminatingTrains && (
@@ -96,4 +101,5 @@ export function StationBoard({ stationId }: StationBoardProps): ReactElement {
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md, paddingBottom: SPACING.sm },
+  lines: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
 });

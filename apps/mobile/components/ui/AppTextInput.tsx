@@ -20,7 +20,8 @@ export function AppTextInput({ style, ...inputProps }: TextInputProps): ReactEle
 const themedStyles = createThemedStyles(({ colors }) => ({
   input: {
     minHeight: 48,
-    padding: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.md,
     borderRadius: RADII.control,
     backgroundColor: colors.surfaceControl,
     color: colors.textDefault,

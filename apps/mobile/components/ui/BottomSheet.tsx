@@ -28,7 +28,11 @@ export function BottomSheet({ isVisible, title, onClose, children }: BottomSheet
       animationType="fade"
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: insets.top }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.backdrop, { paddingTop: insets.top }]}
+      >
         <Pressable aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} />
         <View onAccessibilityEscape={onClose} style={[styles.sheet, { paddingBottom: insets.bottom }]}>
           <View style={styles.header}>

@@ -33,7 +33,7 @@ export function StackScreen({
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   return (
-    <ScreenFrame>
+    <ScreenFrame bottomInset={insets.bottom}>
       <View style={styles.header}>
         <IconButton
           icon={isModal ? 'close' : 'chevron-back'}

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { View, type TextInputProps } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, View, type TextInputProps } from 'react-native';
 import { SPACING } from '@/constants/theme';
 import { createThemedStyles, useThemedStyles } from '@/hooks/useThemedStyles';
 import { AppText } from './AppText';
@@ -15,6 +15,12 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 export function TextField({ label, counter, error, ...inputProps }: TextFieldProps): ReactElement {
   const styles = useThemedStyles(themedStyles);
   const hasError = error !== undefined;
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (error !== undefined) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
+
   return (
     <View style={styles.field}>
       <View style={styles.labelLine}>
@@ -34,7 +40,7 @@ export function TextField({ label, counter, error, ...inputProps }: TextFieldPro
         {...inputProps}
       />
       {hasError && (
-        <AppText variant="metadata" color="statusCritical" accessibilityRole="alert" aria-live="polite">
+        <AppText variant="metadata" color="statusCritical">
           {error}
         </AppText>
       )}
