@@ -67,6 +67,7 @@ export async function readServiceIdsByDate(archive: GtfsArchive): Promise<Record
 
   const startDate = feedInfo?.feed_start_date ?? getElement(calendarDates, 0);
   const endDate = feedInfo?.feed_end_date ?? getElement(calendarDates, -1);
+  if (endDate < startDate) throw new GtfsError(`GTFS feed ends on ${endDate}, before it starts on ${startDate}`);
   const maxEndDate = addDays(startDate, MAX_VALID_DAY_COUNT - 1);
   const validDates = listDates(startDate, endDate < maxEndDate ? endDate : maxEndDate);
   return Object.fromEntries(

@@ -9,7 +9,14 @@ import { GtfsError } from './gtfs-error';
 /** Five times WMATA's largest table. A larger one would exhaust the server's memory. */
 const MAX_TABLE_BYTES = 100_000_000;
 
-const CSV_OPTIONS: Options = { bom: true, trim: true, skip_empty_lines: true, skip_records_with_empty_values: true };
+const CSV_OPTIONS: Options = {
+  bom: true,
+  // GTFS allows mixed line endings, but csv-parse by default accepts only the first kind that it meets.
+  record_delimiter: ['\r\n', '\n', '\r'],
+  trim: true,
+  skip_empty_lines: true,
+  skip_records_with_empty_values: true,
+};
 
 export interface GtfsArchive {
   zipFile: ZipFile;
@@ -59,8 +66,9 @@ export async function streamRows<RowSchema extends z.ZodObject>(
     if (isRequired) throw new GtfsError(`GTFS zip has no ${fileName}`);
     return;
   }
-  if (entry.uncompressedSize > MAX_TABLE_BYTES)
+  if (entry.uncompressedSize > MAX_TABLE_BYTES) {
     throw new GtfsError(`GTFS ${fileName} exceeds ${MAX_TABLE_BYTES} bytes`);
+  }
   try {
     await pipeline(inflateEntry(archive.zipFile, entry), parse(CSV_OPTIONS), createRowWriter(rowSchema, handleRow));
   } catch (error) {

@@ -3,7 +3,8 @@ import { readServiceIdsByDate } from './calendar';
 import { openGtfsArchive } from './gtfs-archive';
 import type { GtfsDataset } from './gtfs-dataset';
 import { buildLines } from './lines';
-import { readLineIdentities, readRailTrips } from './rail-trips';
+import { readRailTrips } from './rail-trips';
+import { listLineIdentities, readLinesByRouteId } from './routes';
 import { markRushHourPlusTrips } from './rush-hour-plus';
 import { buildStations } from './stations';
 import { readStepFreeTransfers } from './step-free-transfers';
@@ -17,14 +18,14 @@ import { extractPatterns } from './trip-patterns';
 export async function parseGtfs(zip: Buffer): Promise<GtfsDataset> {
   const version = createHash('sha256').update(zip).digest('hex');
   const archive = await openGtfsArchive(zip);
-  const lineIdentities = await readLineIdentities(archive);
+  const linesByRouteId = await readLinesByRouteId(archive);
   const platformStops = await readPlatformStops(archive);
   const serviceIdsByDate = await readServiceIdsByDate(archive);
-  const railTrips = await readRailTrips(archive, lineIdentities, platformStops);
+  const railTrips = await readRailTrips(archive, linesByRouteId, platformStops);
   const transfers = await readStepFreeTransfers(archive, railTrips);
   const plan = { ...(await extractPatterns(railTrips)), serviceIdsByDate };
 
-  const lines = buildLines(lineIdentities, plan);
+  const lines = buildLines(listLineIdentities(linesByRouteId), plan);
   const locationsById = new Map([...platformStops.values()].map(({ station }) => [station.id, station]));
   const stations = buildStations([...locationsById.values()], lines);
   return { ...plan, trips: markRushHourPlusTrips(plan), version, stations, lines, transfers };

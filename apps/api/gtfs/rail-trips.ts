@@ -1,28 +1,13 @@
 import type { Direction } from '@pylon/core';
 import * as z from 'zod';
-import { readRows, streamRows, type GtfsArchive } from './gtfs-archive';
+import { streamRows, type GtfsArchive } from './gtfs-archive';
 import { GtfsError } from './gtfs-error';
-import type { LineIdentity } from './lines';
+import type { LinesByRouteId } from './routes';
 import type { PlatformStop } from './stops';
-import { findRouteLineId, getDirection, LINE_IDS } from './wmata-ids';
-
-const ROUTE_TYPE_METRO = 1;
+import { getDirection } from './wmata-ids';
 
 /** The `pickup_type` and `drop_off_type` of a stop at which riders cannot board or alight. */
 const NOT_AVAILABLE = '1';
-
-const ROUTES_TABLE = {
-  fileName: 'routes.txt',
-  isRequired: true,
-  rowSchema: z.object({
-    route_id: z.string(),
-    route_type: z.coerce.number(),
-    route_color: z
-      .string()
-      .regex(/^[\da-f]{6}$/i)
-      .default('FFFFFF'),
-  }),
-};
 
 const TRIPS_TABLE = {
   fileName: 'trips.txt',
@@ -31,7 +16,10 @@ const TRIPS_TABLE = {
     route_id: z.string(),
     service_id: z.string(),
     trip_id: z.string(),
-    direction_id: z.coerce.number().pipe(z.literal([0, 1])),
+    direction_id: z.coerce
+      .number()
+      .pipe(z.literal([0, 1]))
+      .optional(),
     train_id: z.string().optional(),
   }),
 };
@@ -43,10 +31,10 @@ const STOP_TIMES_TABLE = {
   isRequired: true,
   rowSchema: z.object({
     trip_id: z.string(),
-    arrival_time: timeSchema,
-    departure_time: timeSchema,
+    arrival_time: timeSchema.optional(),
+    departure_time: timeSchema.optional(),
     stop_id: z.string(),
-    stop_sequence: z.coerce.number(),
+    stop_sequence: z.coerce.number().int().nonnegative(),
     pickup_type: z.string().optional(),
     drop_off_type: z.string().optional(),
   }),
@@ -70,35 +58,24 @@ export interface RailTrip {
   stopTimes: StopTime[];
 }
 
-/** Reads the rail routes. Replacement buses call at rail platforms too, so only `route_type` tells them apart. */
-export async function readLineIdentities(archive: GtfsArchive): Promise<LineIdentity[]> {
-  const routes = await readRows(archive, ROUTES_TABLE);
-  return routes
-    .filter(route => route.route_type === ROUTE_TYPE_METRO)
-    .flatMap(({ route_id: routeId, route_color: color }) => {
-      const id = findRouteLineId(routeId);
-      // The name comes from `route_id` because WMATA restyles the name columns between feed versions.
-      const name = routeId.charAt(0).toUpperCase() + routeId.slice(1).toLowerCase();
-      return id ? [{ id, name, color: `#${color.toUpperCase()}` }] : [];
-    })
-    .sort((first, second) => LINE_IDS.indexOf(first.id) - LINE_IDS.indexOf(second.id));
-}
-
-/** Reads the trips of `lines` that riders can use: those with at least two stops. */
+/** Reads the rail trips that riders can use: those with at least two stops. */
 export async function readRailTrips(
   archive: GtfsArchive,
-  lines: LineIdentity[],
+  linesByRouteId: LinesByRouteId,
   platformStops: Map<string, PlatformStop>
 ): Promise<RailTrip[]> {
   const tripsById = new Map<string, RailTrip>();
   await streamRows(archive, TRIPS_TABLE, row => {
-    const lineId = findRouteLineId(row.route_id);
-    if (!lineId || !lines.some(line => line.id === lineId)) return;
+    const line = linesByRouteId.get(row.route_id);
+    if (line === undefined) throw new GtfsError(`route_id ${row.route_id} is not in routes.txt`);
+    if (line === null) return;
+    if (tripsById.has(row.trip_id)) throw new GtfsError(`trip_id ${row.trip_id} is repeated`);
+    if (row.direction_id === undefined) throw new GtfsError('a rail trip needs direction_id');
     tripsById.set(row.trip_id, {
       tripId: row.trip_id,
       serviceId: row.service_id,
       blockId: row.train_id ?? null,
-      lineId,
+      lineId: line.id,
       direction: getDirection(row.direction_id),
       stopTimes: [],
     });
@@ -109,6 +86,8 @@ export async function readRailTrips(
     if (!trip || (row.pickup_type === NOT_AVAILABLE && row.drop_off_type === NOT_AVAILABLE)) return;
     const stop = platformStops.get(row.stop_id);
     if (!stop) throw new GtfsError(`stop_id ${row.stop_id} is not a platform in stops.txt`);
+    if (!row.arrival_time || !row.departure_time)
+      throw new GtfsError('a rail stop needs arrival_time and departure_time');
     trip.stopTimes.push({
       stop,
       sequence: row.stop_sequence,

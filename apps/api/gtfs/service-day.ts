@@ -1,4 +1,4 @@
-import { HOUR_MS, SERVICE_TIME_ZONE } from '@pylon/core';
+import { DAY_MS, HOUR_MS, SERVICE_TIME_ZONE } from '@pylon/core';
 import { DateTime } from 'luxon';
 
 // Every date here is `YYYY-MM-DD`, so comparing two as strings compares them in time.
@@ -20,9 +20,8 @@ export function addDays(date: string, dayCount: number): string {
 
 /** Lists the dates from `startDate` to `endDate`, both included. */
 export function listDates(startDate: string, endDate: string): string[] {
-  const dates: string[] = [];
-  for (let date = startDate; date <= endDate; date = addDays(date, 1)) dates.push(date);
-  return dates;
+  const dayCount = (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS + 1;
+  return Array.from({ length: dayCount }, (_, index) => addDays(startDate, index));
 }
 
 /** Returns 1 for Monday through 7 for Sunday. */

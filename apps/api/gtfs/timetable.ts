@@ -5,12 +5,6 @@ import { addDays, getServiceDate, getServiceDayStartTime, listDates } from './se
 /** A phone that has been offline for a week still has that day's trains. */
 const FUTURE_DAY_COUNT = 7;
 
-/** Whether the last date on which `gtfs` is valid has passed. */
-export function isGtfsExpired(gtfs: GtfsDataset, currentTime: number): boolean {
-  const today = getServiceDate(currentTime);
-  return Object.keys(gtfs.serviceIdsByDate).every(date => date < today);
-}
-
 /** Builds the timetable of the valid dates from yesterday, whose trips run past midnight, to a week ahead. */
 export function buildTimetable(gtfs: GtfsDataset, currentTime: number): Timetable {
   const today = getServiceDate(currentTime);

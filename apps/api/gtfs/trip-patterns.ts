@@ -51,9 +51,10 @@ function buildPattern(trip: RailTrip): { pattern: TripPattern; startSeconds: num
 
 function sortStopTimes({ tripId, stopTimes }: RailTrip): RailTrip['stopTimes'] {
   const sortedStopTimes = stopTimes.toSorted((first, second) => first.sequence - second.sequence);
-  const invalidStopTime = sortedStopTimes.slice(1).find((stopTime, previousIndex) => {
-    const previous = getElement(sortedStopTimes, previousIndex);
-    return stopTime.sequence === previous.sequence || stopTime.arrivalSeconds < previous.departureSeconds;
+  const invalidStopTime = sortedStopTimes.find(({ sequence, arrivalSeconds, departureSeconds }, index) => {
+    if (departureSeconds < arrivalSeconds) return true;
+    const previous = sortedStopTimes[index - 1];
+    return previous && (sequence === previous.sequence || arrivalSeconds < previous.departureSeconds);
   });
   if (invalidStopTime) {
     throw new GtfsError(

@@ -1,8 +1,8 @@
 import { buffer } from 'node:stream/consumers';
 import { lines, SEGMENT_MINUTES, stations } from '@pylon/core/test/network-fixture';
 import { stringify } from 'csv-stringify/sync';
-import { Duration } from 'luxon';
 import { ZipFile } from 'yazl';
+import { parseGtfs } from '../gtfs/parse-gtfs';
 import { addDays, listDates } from '../gtfs/service-day';
 import { ROUTE_IDS_BY_LINE_ID } from '../gtfs/wmata-ids';
 
@@ -65,6 +65,10 @@ export function buildGtfsZip(tables: GtfsTables, { compress = true } = {}): Prom
   return buffer(zipFile.outputStream);
 }
 
+export async function importGtfsTables(tables: GtfsTables) {
+  return parseGtfs(await buildGtfsZip(tables));
+}
+
 function listStopRows() {
   const parentStations = new Map(stations.map(station => [station.platformGroup, station]));
   return [
@@ -81,7 +85,7 @@ function listStopRows() {
 
 function listStopTimeRows({ stationIds, startSeconds = 12 * 3600 }: FixtureTrip, tripIndex: number) {
   return stationIds.map((stationId, stopIndex) => {
-    const time = Duration.fromObject({ seconds: startSeconds + stopIndex * SEGMENT_MINUTES * 60 }).toFormat('hh:mm:ss');
+    const time = formatGtfsTime(startSeconds + stopIndex * SEGMENT_MINUTES * 60);
     return {
       trip_id: getTripId(tripIndex),
       arrival_time: time,
@@ -90,6 +94,11 @@ function listStopTimeRows({ stationIds, startSeconds = 12 * 3600 }: FixtureTrip,
       stop_sequence: stopIndex + 1,
     };
   });
+}
+
+function formatGtfsTime(seconds: number) {
+  const parts = [Math.floor(seconds / 3600), Math.floor(seconds / 60) % 60, seconds % 60];
+  return parts.map(part => String(part).padStart(2, '0')).join(':');
 }
 
 function getTripId(tripIndex: number) {

@@ -1,3 +1,4 @@
+import { getElement } from '@pylon/core';
 import { lines, stations } from '@pylon/core/test/network-fixture';
 import gtfsRealtime from 'gtfs-realtime-bindings';
 
@@ -53,15 +54,16 @@ export function buildTrainPositionRow(overrides: object = {}) {
 
 /** One train per line, standing at the line's second station in direction 1. */
 export function listTrainPositionRows() {
-  return lines.map(({ id, stationOrder: [{ stationIds }] }, index) =>
-    buildTrainPositionRow({
+  return lines.map(({ id, stationOrder }, index) => {
+    const { stationIds } = getElement(stationOrder, 0);
+    return buildTrainPositionRow({
       TrainId: `00${index + 1}`,
       TrainNumber: `${index + 1}01`,
       LineCode: id,
-      CircuitId: getPlatformCircuitId(stationIds[1], 1),
+      CircuitId: getPlatformCircuitId(getElement(stationIds, 1), 1),
       DestinationStationCode: stationIds.at(-1),
-    })
-  );
+    });
+  });
 }
 
 export function buildIncidentRow(overrides: object = {}) {
