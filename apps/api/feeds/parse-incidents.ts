@@ -1,12 +1,12 @@
 import * as z from 'zod';
 import { parseJsonRows, type ParsedRows } from './feed-rows';
-import { codeSchema, easternTimeSchema, findLineId } from './field-schemas';
+import { codeSchema, easternTimeSchema, findLineId, textSchema } from './field-schemas';
 import type { Incident } from './operator-feed';
 
 const incidentSchema = z
   .object({
     IncidentID: z.string().trim().min(1),
-    Description: z.string().trim().min(1),
+    Description: textSchema.min(1),
     DateUpdated: easternTimeSchema,
     IncidentType: z.string().trim().catch(''),
     LinesAffected: codeSchema.catch(''),

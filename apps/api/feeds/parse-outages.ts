@@ -1,9 +1,9 @@
-import { formatIsoTime, isoTimeSchema, outageSchema, type Outage } from '@pylon/core';
+import { formatIsoTime, outageSchema, type Outage } from '@pylon/core';
 import * as z from 'zod';
 import { parseJsonRows, type ParsedRows } from './feed-rows';
-import { codeSchema, easternTimeSchema, stationCodeSchema } from './field-schemas';
+import { codeSchema, easternTimeSchema, stationCodeSchema, textSchema } from './field-schemas';
 
-const easternIsoTimeSchema = easternTimeSchema.transform(formatIsoTime).pipe(isoTimeSchema);
+const easternIsoTimeSchema = easternTimeSchema.transform(formatIsoTime);
 
 const elevatorIncidentSchema = z
   .object({
@@ -11,7 +11,7 @@ const elevatorIncidentSchema = z
     UnitType: z.string().trim().toLowerCase().pipe(outageSchema.shape.unitType),
     StationCode: stationCodeSchema,
     DateOutOfServ: easternIsoTimeSchema,
-    LocationDescription: z.string().trim().catch(''),
+    LocationDescription: textSchema.catch(''),
     EstimatedReturnToService: easternIsoTimeSchema.nullable().catch(null),
   })
   .transform((row): Outage => ({

@@ -12,23 +12,20 @@ const NON_REVENUE_ROUTE_ID = 'NR';
 /** A real vehicle id is a `TrainId`. A trip with no train yet has a placeholder such as `A1553100`. */
 const TRAIN_ID_PATTERN = /^\d+$/;
 
+// Enum values of gtfs-realtime.proto. The bindings that run on Node.js 20 predate DELETED.
+const TRIP_RELATIONSHIP = { ADDED: 1, CANCELED: 3, DUPLICATED: 6, DELETED: 7 };
+const STOP_RELATIONSHIP = { SKIPPED: 1, NO_DATA: 2 };
+
 const stopTimeEventSchema = z.object({ time: z.int().nonnegative().optional() }).optional();
 
-const stopTimeUpdateSchema = z
-  .object({
-    stopId: z.string().transform(findPlatformStationId).pipe(z.string()),
-    arrival: stopTimeEventSchema,
-    departure: stopTimeEventSchema,
-    scheduleRelationship: z.string().optional(),
-  })
-  .transform(({ stopId: stationId, arrival, departure, scheduleRelationship }): StopTimeUpdate => {
-    const isSkipped = scheduleRelationship === 'SKIPPED';
-    // WMATA writes 0 for a time that it does not know.
-    const seconds = arrival?.time || departure?.time;
-    const hasTime = seconds && !isSkipped && scheduleRelationship !== 'NO_DATA';
-    return { stationId, time: hasTime ? seconds * SECOND_MS : null, isSkipped };
-  });
+const stopTimeUpdateSchema = z.object({
+  stopId: z.string().transform(findPlatformStationId).pipe(z.string()),
+  arrival: stopTimeEventSchema,
+  departure: stopTimeEventSchema,
+  scheduleRelationship: z.int().optional(),
+});
 
+// The reference lets a feed omit `route_id` and `stop_id`, and give a `delay` for a `time`. WMATA's does not.
 const tripUpdateSchema = z
   .object({
     trip: z.object({
@@ -36,22 +33,24 @@ const tripUpdateSchema = z
       routeId: z.string().transform(findRouteLineId).pipe(z.string()),
       directionId: z.literal([0, 1]).optional(),
       startTime: z.string().default(''),
-      scheduleRelationship: z.string().default('SCHEDULED'),
+      scheduleRelationship: z.int().default(0),
     }),
+    tripProperties: z.object({ startTime: z.string().optional() }).optional(),
     vehicle: z.object({ id: z.string().default('') }).default({ id: '' }),
     stopTimeUpdate: z.array(stopTimeUpdateSchema).default([]),
   })
-  .transform(({ trip, vehicle, stopTimeUpdate }): TripUpdate => {
+  .transform(({ trip, tripProperties, vehicle, stopTimeUpdate }): TripUpdate => {
     // An extra train borrows the `trip_id` of a timetable trip, which still runs and must not be mistaken for it.
-    const idSuffix = ['ADDED', 'DUPLICATED'].includes(trip.scheduleRelationship) ? `+${trip.startTime}` : '';
+    const isExtra = [TRIP_RELATIONSHIP.ADDED, TRIP_RELATIONSHIP.DUPLICATED].includes(trip.scheduleRelationship);
+    const idSuffix = isExtra ? `+${tripProperties?.startTime ?? trip.startTime}` : '';
     return {
       tripId: trip.tripId + idSuffix,
       scheduledTripId: getScheduledTripId(trip.tripId) + idSuffix,
       lineId: trip.routeId,
       direction: trip.directionId === undefined ? null : getDirection(trip.directionId),
       operatorTrainId: TRAIN_ID_PATTERN.test(vehicle.id) ? vehicle.id : null,
-      isCancelled: trip.scheduleRelationship === 'CANCELED',
-      stopTimeUpdates: stopTimeUpdate,
+      isCancelled: [TRIP_RELATIONSHIP.CANCELED, TRIP_RELATIONSHIP.DELETED].includes(trip.scheduleRelationship),
+      stopTimeUpdates: stopTimeUpdate.map(buildStopTimeUpdate),
     };
   });
 
@@ -66,12 +65,21 @@ function decodeRevenueTrips(body: Buffer): unknown[] {
   try {
     return FeedMessage.decode(body).entity.flatMap(({ tripUpdate }) =>
       tripUpdate && tripUpdate.trip.routeId !== NON_REVENUE_ROUTE_ID
-        ? [TripUpdateMessage.toObject(new TripUpdateMessage(tripUpdate), { longs: Number, enums: String })]
+        ? [TripUpdateMessage.toObject(new TripUpdateMessage(tripUpdate), { longs: Number })]
         : []
     );
   } catch (cause) {
     throw new Error(`Trip updates response of ${body.length} bytes is not valid GTFS-Realtime`, { cause });
   }
+}
+
+function buildStopTimeUpdate(update: z.output<typeof stopTimeUpdateSchema>, index: number): StopTimeUpdate {
+  const { stopId: stationId, arrival, departure, scheduleRelationship } = update;
+  const isSkipped = scheduleRelationship === STOP_RELATIONSHIP.SKIPPED;
+  // WMATA writes 0 for a time that it does not know.
+  const seconds = index === 0 ? departure?.time || arrival?.time : arrival?.time || departure?.time;
+  const hasTime = seconds && !isSkipped && scheduleRelationship !== STOP_RELATIONSHIP.NO_DATA;
+  return { stationId, time: hasTime ? seconds * SECOND_MS : null, isSkipped };
 }
 
 /** Keeps the first update of each trip that names a train, or else its last. */

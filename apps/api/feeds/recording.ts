@@ -1,12 +1,13 @@
 import { existsSync } from 'node:fs';
-import { readdir, readFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
-import type { LiveFeedName } from './feed-source';
+import type { LiveFeedName, RawResponse } from './feed-source';
 
 // A recording holds one response body per file: `<recording>/<feed>/<fetch time in Unix ms>.<json|pb>.gz`.
 
+const gzip = promisify(zlib.gzip);
 const gunzip = promisify(zlib.gunzip);
 
 /** Lists the times of the recorded responses of one feed in ascending order; none if the recording lacks the feed. */
@@ -32,6 +33,16 @@ export async function readRecordedBody(
   } catch (cause) {
     throw new Error(`Cannot read the recorded response ${file}`, { cause });
   }
+}
+
+export async function writeRecordedResponse(
+  recordingDirectory: string,
+  feedName: LiveFeedName,
+  { body, fetchTime }: RawResponse
+): Promise<void> {
+  const feedDirectory = path.join(recordingDirectory, feedName);
+  await mkdir(feedDirectory, { recursive: true });
+  await writeFile(path.join(feedDirectory, getFileName(feedName, fetchTime)), await gzip(body));
 }
 
 function getFileName(feedName: LiveFeedName, fetchTime: number): string {

@@ -4,7 +4,7 @@ import { FeedHttpError } from './feed-http-error';
 import { createOperatorFeed, type FeedName, type FeedSource } from './feed-source';
 import type { OperatorFeed } from './operator-feed';
 
-export const WMATA_PATHS: Record<FeedName, string> = {
+const WMATA_PATHS: Record<FeedName, string> = {
   'train-positions': '/TrainPositions/TrainPositions?contentType=json',
   'trip-updates': '/gtfs/rail-gtfsrt-tripupdates.pb',
   incidents: '/Incidents.svc/json/Incidents',
@@ -36,9 +36,6 @@ export function createWmataFeed(options: WmataFeedOptions): OperatorFeed {
 }
 
 export function createWmataSource({ baseUrl, apiKey, clock, timeoutMs }: WmataFeedOptions): FeedSource {
-  // fetch would reject such a key with a message that quotes it.
-  if (!/^[!-~]+$/.test(apiKey.trim())) throw new Error('The WMATA API key must be printable ASCII without spaces');
-
   return {
     async readResponse(feedName) {
       const isGtfs = feedName === 'gtfs';
