@@ -1,13 +1,9 @@
 import type { Network } from '@pylon/core';
 import type { Incident } from '../feeds/operator-feed';
-import { matchesAny, normalizeAlertText, splitClauses } from './alert-text';
+import { FACILITY_PATTERN, matchesAny, normalizeAlertText, splitClauses } from './alert-text';
 import { listMentionedStations } from './station-mentions';
 
-const STATION_NOTICE_PATTERNS = [
-  /\b(entrance|elevator|escalator|mezzanine|faregate|garage|parking|restroom|bus bay)s?\b/,
-  /\b(bypass|skip)/,
-  /\bnot (stop|stopping)\b/,
-];
+const STATION_NOTICE_PATTERNS = [FACILITY_PATTERN, /\b(bypass|skip)/, /\b(not|now) (stop|stopping|serve|serving)\b/];
 
 /** Effects that travel along the line, and ranges, which include stations that the text does not name. */
 const LINE_NOTICE_PATTERNS = [
@@ -16,12 +12,15 @@ const LINE_NOTICE_PATTERNS = [
   /\b(between|btwn|from|through|thru|beyond|(north|south|east|west) of)\b/,
 ];
 
+const SYSTEM_WIDE_PATTERN = /\b(all (rail )?lines|system ?wide)\b/;
+
 /** "Use the Orange Line instead" names a line that is not affected. */
 const ALTERNATIVE_ADVICE_PATTERN = /\b(use|take|transfer to)\b.*/;
 
 /** Returns `LinesAffected`; if that is empty, the lines that the text names, or else those of the stations it names. */
 export function listAffectedLineIds({ lineIds, description }: Incident, network: Network): string[] {
   if (lineIds.length > 0) return lineIds;
+  if (SYSTEM_WIDE_PATTERN.test(normalizeAlertText(description))) return [];
   const mentionedLineIds = listMentionedLineIds(description, network);
   if (mentionedLineIds.length > 0) return mentionedLineIds;
   return [...new Set(listMentionedStations(description, network).flatMap(group => group.lineIds))];

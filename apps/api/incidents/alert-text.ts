@@ -1,5 +1,8 @@
 import { normalizeStationText } from '@pylon/core';
 
+export const FACILITY_PATTERN =
+  /\b(entrance|elevator|escalator|mezzanine|faregate|garage|parking|restroom|bus bay)s?\b/;
+
 const POSSESSIVE_SUFFIX = /['’]s\b/gi;
 
 /** A period after an abbreviation, as in "Mt. Vernon", does not end a sentence. */
