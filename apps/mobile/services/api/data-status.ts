@@ -22,9 +22,10 @@ export function hasRequestFailed({ failureReason, error, errorUpdatedAt, dataUpd
 
 export function findRequestFailure(requests: RequestState[], isOnline: boolean): RequestFailure | undefined {
   const failedRequest = requests.find(hasRequestFailed);
-  if (!failedRequest) return undefined;
+  return failedRequest && getRequestFailure(failedRequest.failureReason ?? failedRequest.error, isOnline);
+}
 
-  const error = failedRequest.failureReason ?? failedRequest.error;
+export function getRequestFailure(error: unknown, isOnline: boolean): RequestFailure {
   if (isClientError(error)) {
     return { kind: 'rejected', message: error.detail ?? `Request refused (error ${error.status})` };
   }
