@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DataStatusPill } from '@/components/data/DataStatusPill';
 import { AppText } from '@/components/ui/AppText';
+import { LinePicker } from '@/components/ui/LinePicker';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SPACING } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/useClock';
@@ -10,7 +11,6 @@ import type { HeatMap } from '@/hooks/useHeatMap';
 import { createThemedStyles, useThemedStyles } from '@/hooks/useThemedStyles';
 import { formatLineNames } from '@/utils/format-lines';
 import { formatDayAndTime } from '@/utils/format-time';
-import { LinePicker } from './LinePicker';
 
 const DIRECTIONS: Direction[] = [1, 2];
 

@@ -1,18 +1,18 @@
 import type { Network } from '@pylon/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppPressable } from '@/components/ui/AppPressable';
-import { LineBadge } from '@/components/ui/LineBadge';
 import { RADII } from '@/constants/theme';
 import { createThemedStyles, useThemedStyles } from '@/hooks/useThemedStyles';
 import { formatLineNames } from '@/utils/format-lines';
+import { AppPressable } from './AppPressable';
+import { LineBadge } from './LineBadge';
 
 /** With their rings, six badges fit a screen 320 points wide. */
 const BADGE_DIAMETER = 38;
 
 interface LinePickerProps {
   network: Network;
-  lineId: string;
+  lineId: string | undefined;
   onChange: (lineId: string) => void;
 }
 
