@@ -7,6 +7,7 @@ import { corsMiddleware } from './cors';
 import { ensureDatabase } from './database';
 import { loadDevelopmentEnvironment } from './environment';
 import { createSimulatedFeed } from './simulation/simulated-feed';
+import { seedSimulatedHistory } from './simulation/simulated-history';
 
 await runUntilTerminated(async () => {
   const environment = loadDevelopmentEnvironment();
@@ -21,6 +22,8 @@ await runUntilTerminated(async () => {
   // One database for each source, so that simulated trains never enter the learned travel times.
   const databaseUrl = await ensureDatabase(`pylon_dev_${dataSource}`);
   const logger = createLogger(config.logLevel);
+  if (dataSource === 'simulated') await seedSimulatedHistory(databaseUrl, clock(), logger);
+
   const server = await startServer({
     config: { ...config, databaseUrl },
     feed,

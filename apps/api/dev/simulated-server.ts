@@ -5,6 +5,7 @@ import { startServer, type RunningServer } from '../server';
 import { corsMiddleware } from './cors';
 import { createTemporaryDatabase } from './database';
 import { createSimulatedFeed } from './simulation/simulated-feed';
+import { seedSimulatedHistory } from './simulation/simulated-history';
 import { waitUntilLive } from './wait-until';
 
 interface SimulatedServerOptions {
@@ -23,6 +24,7 @@ export interface SimulatedServer {
 export async function startSimulatedServer(options: SimulatedServerOptions = {}): Promise<SimulatedServer> {
   const { port = 0, clock = Date.now } = options;
   const database = await createTemporaryDatabase();
+  const logger = createLogger('error');
   let server: RunningServer | undefined;
 
   async function close(): Promise<void> {
@@ -31,11 +33,12 @@ export async function startSimulatedServer(options: SimulatedServerOptions = {})
   }
 
   try {
+    await seedSimulatedHistory(database.url, clock(), logger);
     server = await startServer({
       config: { ...parseServerConfig({ DATABASE_URL: database.url }), port, metricsPort: 0 },
       feed: createSimulatedFeed({ clock }),
       clock,
-      logger: createLogger('error'),
+      logger,
       middleware: corsMiddleware,
     });
     const url = `http://127.0.0.1:${server.port}`;

@@ -1,4 +1,4 @@
-import { buildNetwork, type Alert } from '@pylon/core';
+import { buildNetwork, HOUR_MS, type Alert } from '@pylon/core';
 import type { Logger } from 'pino';
 import type { Clock } from '../clock';
 import type { FeedName } from '../feeds/feed-source';
@@ -9,6 +9,9 @@ import { deriveAlert } from '../incidents/derive-alert';
 import type { FeedMetrics } from '../monitoring/feed-metrics';
 import { createForecastPublisher } from './forecast-publisher';
 import type { StateStore } from './state-store';
+
+/** WMATA publishes GTFS overnight and without the previous day, whose last trips end at about 03:15. */
+const MAX_SERVICE_PAST_MIDNIGHT_MS = 4 * HOUR_MS;
 
 export interface IngestionOptions {
   feed: OperatorFeed;
@@ -30,8 +33,14 @@ function keepFirstStart(alert: Alert, previousAlerts: Alert[] = []): Alert {
   return previousAlert ? { ...alert, startsAt: previousAlert.startsAt } : alert;
 }
 
-function coversDate(gtfs: GtfsDataset | undefined, date: string): boolean {
-  return gtfs?.serviceIdsByDate[date] !== undefined;
+function coversDate(gtfs: GtfsDataset, date: string): boolean {
+  return date in gtfs.serviceIdsByDate;
+}
+
+/** Finds a service day in progress at `time` that `currentGtfs` covers and `gtfs` does not. */
+function findDroppedDate(currentGtfs: GtfsDataset, gtfs: GtfsDataset, time: number): string | undefined {
+  const dates = [getServiceDate(time), getServiceDate(time - MAX_SERVICE_PAST_MIDNIGHT_MS)];
+  return dates.find(date => coversDate(currentGtfs, date) && !coversDate(gtfs, date));
 }
 
 export function createIngestion({ feed, store, metrics, clock, logger }: IngestionOptions): Ingestion {
@@ -48,14 +57,15 @@ export function createIngestion({ feed, store, metrics, clock, logger }: Ingesti
   async function pollGtfs(): Promise<void> {
     const gtfs = await feed.fetchGtfs();
     const currentGtfs = store.getState().gtfs;
-    const date = getServiceDate(clock());
-    // An expired feed still provides stations and lines, so it is used when there is no valid one.
-    const isUsable = coversDate(gtfs, date) || !coversDate(currentGtfs, date);
-    if (isUsable && gtfs.version !== currentGtfs?.version) {
+    const droppedDate = currentGtfs && findDroppedDate(currentGtfs, gtfs, clock());
+    if (droppedDate) throw new Error(`GTFS version ${gtfs.version} is not valid on ${droppedDate}`);
+
+    if (gtfs.version !== currentGtfs?.version) {
       store.updateState({ gtfs });
       logger.info({ version: gtfs.version, tripCount: gtfs.trips.length }, 'Imported GTFS');
     }
-    if (!coversDate(gtfs, date)) throw new Error(`GTFS version ${gtfs.version} is not valid on ${date}`);
+    // An expired feed still provides stations and lines. The error makes the poller retry until there is a valid one.
+    if (!coversDate(gtfs, getServiceDate(clock()))) throw new Error(`GTFS version ${gtfs.version} is not valid today`);
   }
 
   async function pollStandardRoutes(): Promise<void> {

@@ -127,6 +127,18 @@ describe('static data', async () => {
     expect(await server.listTrainIds()).toEqual(trainIds);
   });
 
+  test("a GTFS zip that begins today waits until yesterday's last trains have run", async ({ deployment }) => {
+    deployment.setTime(Date.parse('2026-10-23T01:00:00-04:00'));
+    const server = await deployment.startLiveReplica({ repeatedFeeds: ['gtfs'] });
+    const getFirstDate = async () => (await server.getJson('/timetable')).serviceDays[0].date;
+    deployment.wmata.setResponse('gtfs', { body: await buildGtfsZip(buildGtfsTables({ startDate: '2026-10-23' })) });
+
+    await waitForPoll(deployment, 'gtfs');
+    expect(await getFirstDate()).toBe('2026-10-22');
+    deployment.setTime(Date.parse('2026-10-23T04:00:00-04:00'));
+    await expect.poll(getFirstDate).toBe('2026-10-23');
+  });
+
   test('with only an expired GTFS zip, live trains are served and no scheduled ones', async ({ deployment }) => {
     deployment.wmata.setResponse('gtfs', { body: expiredZip });
     const server = await deployment.startLiveReplica();
