@@ -19,7 +19,7 @@ export interface FakePushGateway extends PushGateway {
   readonly deliveredNotifications: LocalNotification[];
   listPendingNotifications: () => PendingNotification[];
   /** Delivers the pending notifications that are due at `deviceTime`. Until this is called, they are late. */
-  deliverDueNotifications: (deviceTime?: number) => void;
+  deliverDueNotifications: (deviceTime: number) => void;
   /** Delivers `notification` now, whatever its trigger time. */
   fireNotification: (notification: LocalNotification) => void;
   /** With no subscriber, the tap is kept for the next one, like a tap that launches the app. */
@@ -69,7 +69,7 @@ export function createFakePushGateway({
     },
 
     listPendingNotifications,
-    deliverDueNotifications(deviceTime = Date.now()) {
+    deliverDueNotifications(deviceTime) {
       for (const notification of listPendingNotifications()) {
         if (notification.triggerTime <= deviceTime) gateway.fireNotification(notification);
       }

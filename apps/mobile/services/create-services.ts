@@ -9,22 +9,26 @@ import type { Queries } from './api/queries';
 import { createServerClock, type ServerClock } from './api/server-clock';
 import { createServerData } from './api/server-data';
 import type { ErrorReporter } from './monitoring/error-reporter';
+import type { PushGateway } from './notifications/push-gateway';
 import type { KeyValueStorage } from './storage/key-value-storage';
 import { monitorStorage, type MonitoredStorage } from './storage/monitored-storage';
+import { createTrackingServices, type TrackingServices } from './tracking/create-tracking-services';
 
 export interface ServiceDependencies {
   apiUrl: string;
   storage: KeyValueStorage;
   errorReporter: ErrorReporter;
+  pushGateway: PushGateway;
   getDeviceTime: () => number;
   watchDeviceStatus: WatchDeviceStatus;
 }
 
 /** The state and the I/O of one app instance. Nothing here needs a screen, so background code uses it too. */
-export interface Services {
+export interface Services extends TrackingServices {
   api: ApiClient;
   clock: ServerClock;
   errorReporter: ErrorReporter;
+  pushGateway: PushGateway;
   queries: Queries;
   queryClient: QueryClient;
   refreshQueries: () => Promise<void>;
@@ -38,7 +42,7 @@ export interface Services {
 }
 
 export function createServices(dependencies: ServiceDependencies): Services {
-  const { apiUrl, storage, errorReporter, getDeviceTime, watchDeviceStatus } = dependencies;
+  const { apiUrl, storage, errorReporter, pushGateway, getDeviceTime, watchDeviceStatus } = dependencies;
   const clock = createServerClock(storage, getDeviceTime);
   const api = createApiClient({ apiUrl, clock, errorReporter });
   const riderStorage = monitorStorage(storage);
@@ -50,6 +54,17 @@ export function createServices(dependencies: ServiceDependencies): Services {
     storage,
     listFavorites: () => favoritesStore.getState().favorites,
   });
+  const baseServices = {
+    ...serverData,
+    api,
+    clock,
+    errorReporter,
+    pushGateway,
+    riderStorage,
+    favoritesStore,
+    settingsStore,
+  };
+  const trackingServices = createTrackingServices({ ...baseServices, storage });
 
   deviceStatusStore.subscribe((status, previousStatus) => {
     if (status.isOnline && !previousStatus.isOnline) void serverData.refreshQueries();
@@ -60,21 +75,18 @@ export function createServices(dependencies: ServiceDependencies): Services {
       clock.loadOffset(),
       favoritesStore.getState().loadFavorites(),
       settingsStore.getState().loadSettings(),
+      trackingServices.permissionStore.getState().loadPermissionStatus(),
+      trackingServices.sessionStore.getState().loadSession(),
     ]);
     // The favorites decide which stored arrivals are kept.
     await restoreQueries();
   }
 
   return {
-    ...serverData,
-    api,
-    clock,
-    errorReporter,
-    riderStorage,
+    ...baseServices,
+    ...trackingServices,
     deviceStatusStore,
-    favoritesStore,
     screenRequestStore: createScreenRequestStore(),
-    settingsStore,
     hydration: hydrateStores(),
   };
 }

@@ -1,11 +1,15 @@
 import { SECOND_MS } from '@pylon/core';
 import { Mutex } from 'async-mutex';
+import { addEventListener as addLinkListener } from 'expo-linking';
 import { AppState } from 'react-native';
 import BackgroundService, { type BackgroundTaskOptions } from 'react-native-background-actions';
 import type { ForegroundService, OngoingNotification } from './foreground-service';
 
 /** Android itself ends a service that has not entered the foreground within this time. */
 const START_TIMEOUT_MS = 10 * SECOND_MS;
+
+/** Uses the `scheme` of app.json. */
+const NOTIFICATION_URL = 'pylon://trip';
 
 const SERVICE_OPTIONS: BackgroundTaskOptions = {
   taskName: 'TripTracking',
@@ -14,6 +18,7 @@ const SERVICE_OPTIONS: BackgroundTaskOptions = {
   taskDesc: 'Your next stop and arrival time',
   // The expo-notifications config plugin generates this drawable.
   taskIcon: { name: 'notification_icon', type: 'drawable' },
+  linkingURI: NOTIFICATION_URL,
   // Must equal the type in plugins/with-foreground-service.ts, or Android 14+ crashes the app.
   foregroundServiceType: ['specialUse'],
 };
@@ -24,7 +29,15 @@ export function createAndroidForegroundService(): ForegroundService {
   return {
     show: notification => mutex.runExclusive(() => showNotification(notification)),
     stop: () => mutex.runExclusive(() => BackgroundService.stop()),
+    onPress: subscribeToTaps,
   };
+}
+
+function subscribeToTaps(handler: () => void): () => void {
+  const subscription = addLinkListener('url', ({ url }) => {
+    if (url === NOTIFICATION_URL) handler();
+  });
+  return () => subscription.remove();
 }
 
 async function showNotification({ title, body }: OngoingNotification): Promise<void> {

@@ -11,4 +11,6 @@ export interface ForegroundService {
   /** Starts the service if the system allows that now, and shows `notification` for as long as it runs. */
   show: (notification: OngoingNotification) => Promise<void>;
   stop: () => Promise<void>;
+  /** Calls `handler` for each tap on the notification. Returns an unsubscriber. */
+  onPress: (handler: () => void) => () => void;
 }

@@ -1,6 +1,10 @@
 import { SECOND_MS } from '@pylon/core';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import * as z from 'zod';
+import { openRecord } from '@/services/storage/collection';
+import type { KeyValueStorage } from '@/services/storage/key-value-storage';
+import { ignoreError } from '@/utils/ignore-error';
 import {
   notificationTargetSchema,
   type LocalNotification,
@@ -36,13 +40,14 @@ const ANDROID_CHANNELS: Record<NotificationChannel, Notifications.NotificationCh
   },
 };
 
-export function createExpoPushGateway(): PushGateway {
+export function createExpoPushGateway(storage: KeyValueStorage): PushGateway {
   // Without a handler, a notification that fires while the app is in the foreground is dropped.
   Notifications.setNotificationHandler({
     handleNotification: () =>
       Promise.resolve({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false }),
   });
   const channelCreation = createAndroidChannels();
+  const requestRecord = openRecord(storage, { name: 'permission-requested', version: 1, schema: z.literal(true) });
 
   return {
     register: fetchPushToken,
@@ -53,10 +58,15 @@ export function createExpoPushGateway(): PushGateway {
     },
     cancelNotification,
     async getPermissionStatus() {
-      return (await Notifications.getPermissionsAsync()).status;
+      const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+      // Android 13+ gives the same answer before the first request as after one refusal.
+      const isUnrequested =
+        status === Notifications.PermissionStatus.DENIED && canAskAgain && !(await requestRecord.load());
+      return isUnrequested ? 'undetermined' : status;
     },
     async requestPermission() {
       await channelCreation;
+      await requestRecord.save(true).catch(ignoreError);
       return (await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } })).status;
     },
   };

@@ -1,6 +1,5 @@
 import * as z from 'zod';
 
-/** Android 13+ reports `denied`, not `undetermined`, before the first request. */
 export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
 
 /** `prompts` ask the rider to leave the train, so they are time-sensitive. Each is also an Android channel. */

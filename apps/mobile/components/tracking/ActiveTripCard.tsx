@@ -1,0 +1,3 @@
+export function ActiveTripCard(_props: { onPress: () => void }): null {
+  return null;
+}

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { NoticeBanner } from '@/components/ui/NoticeBanner';
+import { usePermission } from '@/hooks/usePermission';
+import { useSettings } from '@/hooks/useStores';
+
+interface PermissionBannerProps {
+  onOpenSettings: () => void;
+}
+
+/** Appears only while the rider expects notifications and the system blocks them. */
+export function PermissionBanner({ onOpenSettings }: PermissionBannerProps): ReactElement | null {
+  const { permissionStatus } = usePermission();
+  const { settings } = useSettings();
+  if (permissionStatus !== 'denied' || !settings.notificationsOn) return null;
+  return (
+    <NoticeBanner
+      tone="neutral"
+      icon="notifications-off"
+      title="Notifications are blocked"
+      message="Pylon can’t alert you or tell you when to get off."
+      action={{ label: 'Go to Settings', onPress: onOpenSettings }}
+    />
+  );
+}

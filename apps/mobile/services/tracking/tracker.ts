@@ -1,0 +1,128 @@
+import {
+  correctSession,
+  getCorrectionRequests,
+  getSessionRequests,
+  getStartRequests,
+  isSessionActive,
+  MINUTE_MS,
+  startSession,
+  updateSession,
+  type Incidents,
+  type RiderContext,
+  type SessionCorrection,
+  type SessionObservation,
+  type SessionRequests,
+  type TrackingSession,
+  type TrainSelection,
+  type Trip,
+} from '@pylon/core';
+import { Mutex } from 'async-mutex';
+import { v4 as createUuid } from 'uuid';
+import type { StoreApi } from 'zustand/vanilla';
+import type { Notifier } from '@/services/notifications/notifier';
+import type { SessionStoreState } from '@/stores/session-store';
+import { createSessionWriter } from './session-writer';
+import { fetchObservation, type TrackingFeed } from './tracking-feed';
+
+/** How long after its arrival time an ended session stays on Home if the rider does not close it. */
+const ENDED_SESSION_LIFETIME_MS = 30 * MINUTE_MS;
+
+interface TrackerOptions {
+  feed: TrackingFeed;
+  notifier: Notifier;
+  sessionStore: StoreApi<SessionStoreState>;
+  loadContext: () => Promise<RiderContext>;
+}
+
+/** Runs the one tracking session for the screens, Android's foreground service and the background task alike. */
+export interface Tracker {
+  /** Replaces the current session. Without a connection, the train comes from the timetable. */
+  startTracking: (trip: Trip, selection?: TrainSelection) => Promise<void>;
+  correctTracking: (correction: SessionCorrection) => Promise<void>;
+  stopTracking: () => Promise<void>;
+  /** Fetches the train's position, then updates the session and its notifications, also if the requests fail. */
+  refreshSession: () => Promise<void>;
+  /** Posts the notifications that are due and reschedules the later ones, without a request. */
+  syncNotifications: (incidents?: Incidents) => Promise<void>;
+}
+
+function isExpired(session: TrackingSession, currentTime: number): boolean {
+  return !isSessionActive(session) && currentTime >= Date.parse(session.etaTotal) + ENDED_SESSION_LIFETIME_MS;
+}
+
+export function createTracker({ feed, notifier, sessionStore, loadContext }: TrackerOptions): Tracker {
+  const { commitSession, discardSession } = createSessionWriter(sessionStore, notifier);
+  // Never held during a poll, so a slow connection delays neither "Stop tracking" nor a due notification.
+  const writeMutex = new Mutex();
+  // Applies the rider's actions in the order of the taps, whatever the order of their responses.
+  const actionMutex = new Mutex();
+
+  async function observeTrains(getRequests: (context: RiderContext) => SessionRequests): Promise<SessionObservation> {
+    const context = await loadContext();
+    const { observation, requestError } = await fetchObservation(feed, context.network, getRequests(context));
+    sessionStore.setState({ requestError });
+    return observation;
+  }
+
+  /** Runs `write` on the latest state of session `id`, unless the rider has stopped or replaced that session. */
+  function writeSession(
+    id: string,
+    write: (session: TrackingSession, context: RiderContext) => Promise<void>
+  ): Promise<void> {
+    return writeMutex.runExclusive(async () => {
+      const { session } = sessionStore.getState();
+      if (session?.id === id) await write(session, await loadContext());
+    });
+  }
+
+  function runAction(pendingAction: SessionStoreState['pendingAction'], action: () => Promise<void>): Promise<void> {
+    return actionMutex.runExclusive(() => {
+      sessionStore.setState({ pendingAction });
+      return action().finally(() => sessionStore.setState({ pendingAction: null }));
+    });
+  }
+
+  async function startTracking(trip: Trip, selection: TrainSelection = { kind: 'next' }): Promise<void> {
+    const observation = await observeTrains(({ network }) => getStartRequests(trip, network));
+    await writeMutex.runExclusive(async () => {
+      await discardSession();
+      const context = await loadContext();
+      await commitSession(startSession({ id: createUuid(), trip, selection }, observation, context), context);
+    });
+  }
+
+  async function correctTracking(correction: SessionCorrection): Promise<void> {
+    const { session } = sessionStore.getState();
+    if (!session) return;
+    const observation = await observeTrains(() => getCorrectionRequests(session));
+    await writeSession(session.id, (latestSession, context) =>
+      commitSession(correctSession(latestSession, correction, observation, context), context)
+    );
+  }
+
+  async function refreshSession(): Promise<void> {
+    const { session } = sessionStore.getState();
+    if (!session) return;
+    const observation = await observeTrains(context => getSessionRequests(session, context));
+    await writeSession(session.id, async (latestSession, context) => {
+      const updatedSession = updateSession(latestSession, observation, context);
+      if (isExpired(updatedSession, context.currentTime)) await discardSession();
+      else if (isSessionActive(latestSession)) await commitSession(updatedSession, context);
+    });
+  }
+
+  function syncNotifications(incidents?: Incidents): Promise<void> {
+    return writeMutex.runExclusive(async () => {
+      const { session } = sessionStore.getState();
+      if (session && isSessionActive(session)) await commitSession(session, await loadContext(), incidents);
+    });
+  }
+
+  return {
+    startTracking: (trip, selection) => runAction('start', () => startTracking(trip, selection)),
+    correctTracking: correction => runAction('correction', () => correctTracking(correction)),
+    stopTracking: () => writeMutex.runExclusive(discardSession),
+    refreshSession,
+    syncNotifications,
+  };
+}

@@ -1,0 +1,40 @@
+import { trackingSessionSchema, type TrackingSession } from '@pylon/core';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { openRecord } from '@/services/storage/collection';
+import type { KeyValueStorage } from '@/services/storage/key-value-storage';
+
+/** Screens read this store. Only the tracker writes to it. */
+export interface SessionStoreState {
+  session: TrackingSession | null;
+  /** The rider's action that is waiting for the server. */
+  pendingAction: 'start' | 'correction' | null;
+  /** Why a request of the latest update failed, or `null` if all succeeded. */
+  requestError: Error | null;
+  loadSession: () => Promise<void>;
+  saveSession: (session: TrackingSession) => Promise<void>;
+  removeSession: () => Promise<void>;
+}
+
+export function createSessionStore(storage: KeyValueStorage): StoreApi<SessionStoreState> {
+  const record = openRecord(storage, { name: 'session', version: 1, schema: trackingSessionSchema });
+
+  return createStore<SessionStoreState>(set => ({
+    session: null,
+    pendingAction: null,
+    requestError: null,
+
+    loadSession: async () => {
+      set({ session: (await record.load()) ?? null });
+    },
+
+    saveSession: session => {
+      set({ session });
+      return record.save(session);
+    },
+
+    removeSession: () => {
+      set({ session: null });
+      return record.remove();
+    },
+  }));
+}

@@ -1,0 +1,26 @@
+import { getElement, getStationName, type Network, type TripProgress } from '@pylon/core';
+
+/** Returns whether live data shows that the next stop ends the current leg. */
+export function isAlightingNext({ phase, isAtStop, isStale, legs, currentLegIndex }: TripProgress): boolean {
+  return phase === 'onboard' && !isAtStop && !isStale && getElement(legs, currentLegIndex).remainingStops.length === 1;
+}
+
+/** Says what `progress.stop` is to the rider. A position that is only extrapolated never reads as an instruction. */
+export function formatStopRole(progress: TripProgress): string {
+  if (progress.phase === 'waiting') return 'Board at';
+  if (progress.phase === 'transferring') return 'Transfer at';
+  if (progress.isStale) return 'Estimated next stop';
+  if (progress.isAtStop) return 'Now at';
+  return isAlightingNext(progress) ? 'Get off at' : 'Next stop';
+}
+
+/** Formats "Next stop: Rosslyn" or "Board at Vienna". */
+export function formatStopHeadline(network: Network, progress: TripProgress): string {
+  const role = formatStopRole(progress);
+  return `${role}${role.endsWith(' at') ? '' : ':'} ${getStationName(network, progress.stop.stationId)}`;
+}
+
+/** Returns `false` while no train is known for the current leg, and if a connection does not exist. */
+export function hasArrivalEstimate({ legs, currentLegIndex, lastTrainWarning }: TripProgress): boolean {
+  return getElement(legs, currentLegIndex).departure !== null && lastTrainWarning?.kind !== 'noConnection';
+}
