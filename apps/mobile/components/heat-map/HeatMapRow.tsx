@@ -96,7 +96,8 @@ export function HeatMapRow(props: HeatMapRowProps): ReactElement {
 const styles = StyleSheet.create({
   station: {
     flexDirection: 'row',
-    alignItems: 'flex-start',
+    flexWrap: 'wrap',
+    alignItems: 'center',
     gap: SPACING.xs,
     paddingLeft: TRACK_INSET,
     paddingRight: SPACING.xs,

@@ -47,7 +47,7 @@ function buildSummary(heatMap: HeatMap, { network, currentTime }: RiderContext):
   const delaySummary = findDelaySummary(network, stops);
   if (delaySummary) return delaySummary;
   if (!stops.some(stop => stop.segment?.band === 'normal')) {
-    return { title: 'No recent trains', message: 'Run times appear as trains pass.' };
+    return { title: 'No run times yet', message: 'They appear as trains pass between stations.' };
   }
   const unknownCount = stops.filter(stop => stop.segment?.band === 'nodata').length;
   return unknownCount > 0

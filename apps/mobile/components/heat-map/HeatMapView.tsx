@@ -2,14 +2,11 @@ import { findLine, getElement, type Leg } from '@pylon/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SCREEN_GUTTER } from '@/constants/theme';
-import { useFontScale } from '@/hooks/useFontScale';
+import { useHasLargeText } from '@/hooks/useFontScale';
 import { useHeatMap } from '@/hooks/useHeatMap';
 import { useNetwork } from '@/hooks/useStaticData';
 import { HeatMapHeader, type LineDirection } from './HeatMapHeader';
 import { HeatMapStrip } from './HeatMapStrip';
-
-/** With larger text, a fixed header would leave a small phone no room for the strip. */
-const MAX_FIXED_HEADER_FONT_SCALE = 1.3;
 
 interface HeatMapViewProps {
   /** Defaults to the first line. */
@@ -23,7 +20,8 @@ export function HeatMapView({ selection, leg, onChange }: HeatMapViewProps): Rea
   const line = (selection && findLine(network, selection.lineId)) ?? getElement(network.lines, 0);
   const direction = selection?.direction ?? 1;
   const heatMap = useHeatMap(line, direction, leg);
-  const isHeaderFixed = useFontScale() <= MAX_FIXED_HEADER_FONT_SCALE;
+  // With large text, a fixed header would leave a small phone no room for the strip.
+  const isHeaderFixed = !useHasLargeText();
   const header = (
     <HeatMapHeader network={network} line={line} direction={direction} heatMap={heatMap} onChange={onChange} />
   );

@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { LineBadgeList } from '@/components/ui/LineBadgeList';
 import { ListRow } from '@/components/ui/ListRow';
 import { SPACING } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/useFontScale';
 import { formatLineNames } from '@/utils/format-lines';
 import { formatOutageSummary } from '@/utils/format-outages';
 import { joinLabelParts } from '@/utils/format-text';
@@ -27,6 +28,8 @@ export function StationRow({ network, station, outages, matchedText, onPress }: 
     formatLineNames(network, station.lineIds),
     formatOutageSummary(outages),
   ]);
+  const isStacked = useHasLargeText();
+  const outagePill = outages.length > 0 && <OutagePill outages={outages} />;
   return (
     <ListRow accessibilityLabel={label} onPress={() => onPress(station)} style={styles.row}>
       <View style={styles.content}>
@@ -37,8 +40,9 @@ export function StationRow({ network, station, outages, matchedText, onPress }: 
           </AppText>
         ) : null}
         <LineBadgeList network={network} lineIds={station.lineIds} />
+        {isStacked && outagePill}
       </View>
-      {outages.length > 0 && <OutagePill outages={outages} />}
+      {!isStacked && outagePill}
     </ListRow>
   );
 }

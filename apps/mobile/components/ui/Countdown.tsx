@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SPACING } from '@/constants/theme';
 import { AppText } from './AppText';
 import { RollingText } from './RollingText';
 
@@ -9,14 +10,16 @@ interface CountdownProps {
   /** `null` when there is no train to count down to. */
   minutes: number | null;
   isMuted?: boolean;
+  /** Puts the unit beside the number. */
+  isInline?: boolean;
 }
 
 /** A large number of minutes above its unit. */
-export function Countdown({ minutes, isMuted = false }: CountdownProps): ReactElement {
+export function Countdown({ minutes, isMuted = false, isInline = false }: CountdownProps): ReactElement {
   const color = isMuted || minutes === null ? 'textMuted' : 'textDefault';
   const isDue = minutes === 0;
   return (
-    <View style={styles.column}>
+    <View style={isInline ? styles.row : styles.column}>
       <RollingText
         text={isDue ? 'Now' : String(minutes ?? '–')}
         variant={isDue ? 'figure' : 'countdown'}
@@ -33,5 +36,6 @@ export function Countdown({ minutes, isMuted = false }: CountdownProps): ReactEl
 
 const styles = StyleSheet.create({
   column: { alignItems: 'center', minWidth: COUNTDOWN_MIN_WIDTH },
+  row: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
   unit: { textTransform: 'uppercase', letterSpacing: 0.5 },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { SPACING } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/useFontScale';
 import { AppText } from './AppText';
 import { Countdown } from './Countdown';
 import { ListRow } from './ListRow';
@@ -28,10 +29,13 @@ export function CountdownRow({
   children,
   ...rowProps
 }: CountdownRowProps): ReactElement {
+  const isStacked = useHasLargeText();
+  const countdown = <Countdown minutes={minutes} isMuted={isMuted} isInline={isStacked} />;
   return (
     <ListRow {...rowProps}>
-      <Countdown minutes={minutes} isMuted={isMuted} />
+      {!isStacked && countdown}
       <View style={styles.content}>
+        {isStacked && countdown}
         <View style={styles.titleLine}>
           {badge}
           <AppText variant="rowTitle">{title}</AppText>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { RADII, SPACING } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/useFontScale';
 import { createThemedStyles, useThemedStyles } from '@/hooks/useThemedStyles';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
@@ -19,6 +20,7 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useThemedStyles(themedStyles);
+  const widthStyle = useHasLargeText() ? styles.labelWidth : styles.equalWidth;
   return (
     <View accessibilityRole="radiogroup" accessibilityLabel={accessibilityLabel} style={styles.control}>
       {options.map(option => {
@@ -31,7 +33,7 @@ export function SegmentedControl<Value extends string | number>({
             aria-checked={isSelected}
             haptic="selection"
             onPress={() => onChange(option.value)}
-            style={[styles.option, isSelected && styles.selectedOption]}
+            style={[styles.option, widthStyle, isSelected && styles.selectedOption]}
           >
             <AppText variant="option" color={isSelected ? 'textInverted' : 'textMuted'} style={styles.label}>
               {option.label}
@@ -44,16 +46,22 @@ export function SegmentedControl<Value extends string | number>({
 }
 
 const themedStyles = createThemedStyles(({ colors }) => ({
-  control: { flexDirection: 'row', borderRadius: RADII.control, backgroundColor: colors.surfaceControl },
+  control: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: RADII.control,
+    backgroundColor: colors.surfaceControl,
+  },
   // The border insets the selection without reducing the touch target.
   option: {
-    flex: 1,
     justifyContent: 'center',
     padding: SPACING.xs,
     borderRadius: RADII.control,
     borderWidth: 3,
     borderColor: colors.surfaceControl,
   },
+  equalWidth: { flex: 1 },
+  labelWidth: { flexGrow: 1, maxWidth: '100%' },
   selectedOption: { backgroundColor: colors.surfaceInverted },
   label: { textAlign: 'center' },
 }));
