@@ -1,4 +1,6 @@
 import { getElement, getStationName, type Network, type TripProgress } from '@pylon/core';
+import { formatCount, joinLabelParts } from './format-text';
+import { formatMinutes, formatSpokenMinutes } from './format-time';
 
 /** Returns whether live data shows that the next stop ends the current leg. */
 export function isAlightingNext({ phase, isAtStop, isStale, legs, currentLegIndex }: TripProgress): boolean {
@@ -20,7 +22,25 @@ export function formatStopHeadline(network: Network, progress: TripProgress): st
   return `${role}${role.endsWith(' at') ? '' : ':'} ${getStationName(network, progress.stop.stationId)}`;
 }
 
+/** Sums up the session in one line, in any state. */
+export function formatTripHeadline(network: Network, progress: TripProgress): string {
+  if (progress.state === 'arrived') return 'You’ve arrived';
+  if (progress.state === 'cancelled') return 'Train out of service';
+  return progress.state === 'lost' ? 'Lost track of your train' : formatStopHeadline(network, progress);
+}
+
 /** Returns `false` while no train is known for the current leg, and if a connection does not exist. */
 export function hasArrivalEstimate({ legs, currentLegIndex, lastTrainWarning }: TripProgress): boolean {
   return getElement(legs, currentLegIndex).departure !== null && lastTrainWarning?.kind !== 'noConnection';
+}
+
+/** Formats "14 min left · 6 stops". */
+export function formatRemainder(minutes: number | null, stopCount: number): string {
+  const stops = formatCount(stopCount, 'stop');
+  if (minutes === null) return stops;
+  return `${minutes === 0 ? 'Under 1 min' : formatMinutes(minutes)} left · ${stops}`;
+}
+
+export function formatSpokenRemainder(minutes: number | null, stopCount: number): string {
+  return joinLabelParts([minutes !== null && `${formatSpokenMinutes(minutes)} left`, formatCount(stopCount, 'stop')]);
 }

@@ -1,0 +1,35 @@
+import { getTripProgress, type SessionCorrection, type TrackingSession } from '@pylon/core';
+import type { ReactElement } from 'react';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useRiderContext } from '@/hooks/useRiderContext';
+import { formatTripHeadline } from '@/utils/format-progress';
+import { ArrivalSummary } from './ArrivalSummary';
+import { RebookingOffer } from './RebookingOffer';
+import { TripProgressView } from './TripProgressView';
+
+interface SessionViewProps {
+  session: TrackingSession;
+  onCorrect: (correction: SessionCorrection) => void;
+  onChooseTrain: () => void;
+  onOpenSettings: () => void;
+}
+
+/** Shows the view for the session's state, and announces each new stop and state to screen readers. */
+export function SessionView({ session, ...handlers }: SessionViewProps): ReactElement {
+  const context = useRiderContext();
+  const progress = getTripProgress(session, context);
+  const headline = formatTripHeadline(context.network, progress);
+  useAnnouncement(headline);
+
+  if (session.state === 'arrived') return <ArrivalSummary progress={progress} />;
+  if (!session.interruption) return <TripProgressView progress={progress} {...handlers} />;
+  return (
+    <RebookingOffer
+      session={session}
+      headline={headline}
+      stationId={session.interruption.stationId}
+      onRebook={() => handlers.onCorrect({ kind: 'rebook' })}
+      onChooseTrain={handlers.onChooseTrain}
+    />
+  );
+}

@@ -1,0 +1,89 @@
+import { formatClockTime, getStationName, listStationOutages, type Outage } from '@pylon/core';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { SPACING } from '@/constants/theme';
+import { useNetwork } from '@/hooks/useStaticData';
+import { useTripCountdown } from '@/hooks/useTripCountdown';
+import { formatOutageSummary, listUnitTypes } from '@/utils/format-outages';
+import { joinLabelParts } from '@/utils/format-text';
+import { formatMinutes, formatSpokenMinutes } from '@/utils/format-time';
+import { StopMarker } from './StopMarker';
+
+const ROLE_CAPTIONS = { board: 'Board', pass: undefined, transfer: 'Change trains', alight: 'Get off' };
+
+export type StopRole = keyof typeof ROLE_CAPTIONS;
+
+interface StopRowProps {
+  stationId: string;
+  /** `null` if no train is known. */
+  arrivalTime: number | null;
+  role: StopRole;
+  /** Whether the rider's train is approaching this stop or standing at it. */
+  isNext: boolean;
+  lineId: string;
+  /** Of the whole network. */
+  outages: Outage[] | undefined;
+}
+
+function formatStopTime(arrivalTime: number, minutes: number | null): string {
+  if (minutes === null) return formatClockTime(arrivalTime);
+  return minutes === 0 ? 'Now' : formatMinutes(minutes);
+}
+
+/** Reads the clock itself, so that a tick renders only the rows whose countdown changes. */
+export const StopRow = memo(function StopRow(props: StopRowProps): ReactElement {
+  const { stationId, arrivalTime, role, isNext, lineId, outages = [] } = props;
+  const network = useNetwork();
+  const minutes = useTripCountdown(arrivalTime);
+  const name = getStationName(network, stationId);
+  const timeText = arrivalTime === null ? undefined : formatStopTime(arrivalTime, minutes);
+  const caption = ROLE_CAPTIONS[role];
+  const stationOutages = listStationOutages(network, outages, stationId);
+  const isEmphasized = isNext || role !== 'pass';
+  const variant = isEmphasized ? 'bodyStrong' : 'body';
+
+  return (
+    <View
+      accessible
+      accessibilityLabel={joinLabelParts([
+        name,
+        minutes ? formatSpokenMinutes(minutes) : timeText,
+        caption,
+        formatOutageSummary(stationOutages),
+      ])}
+      testID="stop-row"
+      style={styles.row}
+    >
+      <StopMarker
+        lineId={lineId}
+        isFirst={role === 'board'}
+        isLast={role === 'transfer' || role === 'alight'}
+        hasTrain={isNext}
+      />
+      <View style={styles.text}>
+        <View style={styles.nameLine}>
+          <AppText variant={variant}>{name}</AppText>
+          {listUnitTypes(stationOutages).map(unitType => (
+            <Icon key={unitType} name={unitType} color="statusWarning" />
+          ))}
+        </View>
+        {caption !== undefined && (
+          <AppText variant="caption" color="textMuted">
+            {caption}
+          </AppText>
+        )}
+      </View>
+      <AppText variant={variant} color={isEmphasized ? 'textDefault' : 'textMuted'}>
+        {timeText}
+      </AppText>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  text: { flex: 1, paddingVertical: 10 },
+  nameLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+});
