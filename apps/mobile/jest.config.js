@@ -1,5 +1,8 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
+// Every test runs on a phone that is far from Washington, so a clock time in the phone's own zone fails it.
+process.env.TZ = 'Asia/Taipei';
+
 const ES_MODULE_PACKAGES = ['uuid', '@shopify/flash-list'];
 
 function createProject(platform, overrides) {

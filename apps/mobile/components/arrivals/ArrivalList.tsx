@@ -12,6 +12,7 @@ export interface ArrivalSection {
   board: ArrivalBoard;
   /** Replaces the rows of an empty `board`. */
   emptyState?: ReactElement;
+  footer?: ReactElement;
   getRowProps?: (arrival: Arrival) => Omit<ArrivalRowProps, 'arrival'>;
 }
 
@@ -31,7 +32,7 @@ function getArrivalKey({ trainId, scheduledTripId, lineId, endStationId, arrival
   return `${lineId}/${endStationId}/${trainId ?? scheduledTripId ?? arrivalTime}`;
 }
 
-function listSectionItems({ key, header, board, emptyState, getRowProps }: ArrivalSection): ListItem[] {
+function listSectionItems({ key, header, board, emptyState, footer, getRowProps }: ArrivalSection): ListItem[] {
   function buildArrivalItem(arrival: Arrival): ListItem {
     const element = <ArrivalRow arrival={arrival} {...getRowProps?.(arrival)} />;
     return { key: `${key}/${getArrivalKey(arrival)}`, type: 'arrival', element };
@@ -44,6 +45,7 @@ function listSectionItems({ key, header, board, emptyState, getRowProps }: Arriv
   } else if (board.live.length === 0 && emptyState) {
     items.push({ key: `${key}/empty`, type: 'other', element: emptyState });
   }
+  if (footer) items.push({ key: `${key}/footer`, type: 'other', element: footer });
   return items;
 }
 

@@ -1,7 +1,6 @@
 import { getStationName, type Arrival, type Network } from '@pylon/core';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { shallow } from 'zustand/shallow';
 import { AppText } from '@/components/ui/AppText';
 import { CountdownRow } from '@/components/ui/CountdownRow';
 import { Icon } from '@/components/ui/Icon';
@@ -10,6 +9,7 @@ import { StatusPill } from '@/components/ui/StatusPill';
 import { SPACING, TONE_TOKENS, type Tone } from '@/constants/theme';
 import { useMinutesUntil } from '@/hooks/useClock';
 import { useNetwork } from '@/hooks/useStaticData';
+import { arePropsEqual } from '@/utils/are-props-equal';
 import { formatLineNames } from '@/utils/format-lines';
 import { formatCount, joinLabelParts } from '@/utils/format-text';
 import { formatClockTime, formatSpokenMinutes } from '@/utils/format-time';
@@ -45,14 +45,6 @@ function formatAccessibilityLabel(
     arrival.isRushHourPlus && RUSH_HOUR_PLUS_LABEL,
     footer,
   ]);
-}
-
-/** Compares `arrival` by value, because scheduled arrivals are rebuilt from the timetable each time that a list is built. */
-function arePropsEqual(
-  { arrival: previousArrival, ...previousProps }: ArrivalRowProps,
-  { arrival: nextArrival, ...nextProps }: ArrivalRowProps
-): boolean {
-  return shallow(previousArrival, nextArrival) && shallow(previousProps, nextProps);
 }
 
 /** Reads the clock itself, so that a tick renders only the rows whose countdown changes. */

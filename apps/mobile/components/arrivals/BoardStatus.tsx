@@ -25,5 +25,5 @@ export function BoardStatus({ status, firstTrain }: BoardStatusProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  container: { paddingTop: SPACING.sm },
+  container: { paddingTop: SPACING.md },
 });

@@ -1,24 +1,22 @@
-import {
-  buildTripBoard,
-  findEndOfService,
-  findFirstTripTrain,
-  listTransferBoards,
-  type Arrival,
-  type Leg,
-} from '@pylon/core';
-import type { ReactElement, ReactNode } from 'react';
+import { buildTripBoard, findFirstTripTrain, listTransferBoards, type Arrival, type Leg } from '@pylon/core';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EndOfServiceNotice } from '@/components/route-choice/EndOfServiceNotice';
+import { Button } from '@/components/ui/Button';
 import { SPACING } from '@/constants/theme';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useArrivals } from '@/hooks/useLiveData';
 import { useRiderContext } from '@/hooks/useRiderContext';
+import { formatCount } from '@/utils/format-text';
 import { ArrivalList, type ArrivalSection } from './ArrivalList';
-import { isBoardEmpty } from './board-state';
+import { limitBoard, listBoardArrivals } from './board-state';
 import { BoardStatus } from './BoardStatus';
 import { EmptyBoard } from './EmptyBoard';
+import { LastTrainNotice } from './LastTrainNotice';
 import { describeLastTrain } from './train-notes';
-import { buildTransferSection } from './transfer-section';
+import { listTransferSections } from './transfer-sections';
+
+/** Few enough to leave the first transfer section on screen. */
+const COLLAPSED_ROW_COUNT = 4;
 
 interface TripArrivalsProps {
   legs: Leg[];
@@ -29,18 +27,34 @@ interface TripArrivalsProps {
 /** Lists the trains that take the rider from the start of `legs`, then those at each transfer station. */
 export function TripArrivals({ legs, notices, onSelectTrain }: TripArrivalsProps): ReactElement {
   const context = useRiderContext();
-  const { network, schedule, settings, currentTime } = context;
   const { refreshQueries } = useDependencies();
   const { responses, status } = useArrivals(legs.map(leg => leg.fromStationId));
-  const board = buildTripBoard(legs, responses[0], context);
-  const departures = [...board.live, ...board.scheduled];
-  const firstTrain = isBoardEmpty(board) ? findFirstTripTrain(legs, context) : undefined;
+  const [isExpanded, setIsExpanded] = useState(false);
+
+  const fullBoard = buildTripBoard(legs, responses[0], context);
+  const departures = listBoardArrivals(fullBoard);
+  const firstTrain = departures.length === 0 ? findFirstTripTrain(legs, context) : undefined;
+  const transferDeparture = departures.find(departure => !departure.isDirect);
+  const transfers = listTransferBoards(legs, transferDeparture, responses.slice(1), context);
+
+  const board = isExpanded || transfers.length === 0 ? fullBoard : limitBoard(fullBoard, COLLAPSED_ROW_COUNT);
+  const listedDepartures = listBoardArrivals(board);
+  const hiddenCount = departures.length - listedDepartures.length;
+  const expandButton = (
+    <Button
+      variant="text"
+      icon="chevron-down"
+      label={`Show ${formatCount(hiddenCount, 'later train')}`}
+      onPress={() => setIsExpanded(true)}
+    />
+  );
 
   const originSection: ArrivalSection = {
     key: 'origin',
     board,
     header: <BoardStatus status={status} firstTrain={firstTrain} />,
     emptyState: <EmptyBoard status={status} firstTrain={firstTrain} onRetry={refreshQueries} />,
+    footer: hiddenCount > 0 ? expandButton : undefined,
     getRowProps: departure => {
       const note = describeLastTrain(legs, departure, context);
       return {
@@ -53,26 +67,15 @@ export function TripArrivals({ legs, notices, onSelectTrain }: TripArrivalsProps
     },
   };
 
-  const transferDeparture = departures.find(departure => !departure.isDirect);
-  const transferSections = listTransferBoards(legs, transferDeparture, responses.slice(1), context)
-    .filter(transfer => transfer.arrivalTime !== undefined || !isBoardEmpty(transfer.board))
-    .map(transfer => buildTransferSection(transfer, context));
-
-  // The notice stands in for the rows' marks while the last train is beyond the end of the list.
-  const endOfService = findEndOfService({ schedule, legs, isStepFree: settings.stepFreeOn }, currentTime);
-  const isEndOfServiceListed = departures.some(departure => describeLastTrain(legs, departure, context));
-
   return (
     <ArrivalList
       header={
         <View style={styles.notices}>
           {notices}
-          {endOfService && !isEndOfServiceListed && (
-            <EndOfServiceNotice network={network} endOfService={endOfService} departureTime={undefined} />
-          )}
+          <LastTrainNotice legs={legs} listedDepartures={listedDepartures} />
         </View>
       }
-      sections={[originSection, ...transferSections]}
+      sections={[originSection, ...listTransferSections(transfers, context)]}
       onRefresh={refreshQueries}
     />
   );

@@ -1,7 +1,15 @@
 import { MAX_HEADWAY_MS, type Arrival, type ArrivalBoard } from '@pylon/core';
 
-export function isBoardEmpty({ live, scheduled }: ArrivalBoard): boolean {
-  return live.length === 0 && scheduled.length === 0;
+export function listBoardArrivals({ live, scheduled }: ArrivalBoard): Arrival[] {
+  return [...live, ...scheduled];
+}
+
+export function isBoardEmpty(board: ArrivalBoard): boolean {
+  return listBoardArrivals(board).length === 0;
+}
+
+export function limitBoard({ live, scheduled }: ArrivalBoard, maxRowCount: number): ArrivalBoard {
+  return { live: live.slice(0, maxRowCount), scheduled: scheduled.slice(0, Math.max(0, maxRowCount - live.length)) };
 }
 
 /** Returns whether `firstTrain`, the timetable's next, is more than a headway away, as it is overnight. */

@@ -7,7 +7,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useArrivals } from '@/hooks/useLiveData';
 import { usePlanner } from '@/hooks/usePlanner';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
-import { FavoriteRow } from './FavoriteRow';
+import { FavoriteItem } from './FavoriteItem';
 import { FavoritesStatus } from './FavoritesStatus';
 
 /** The rows assumed to be on screen until the list has been laid out. */
@@ -36,7 +36,7 @@ export function FavoriteList({ header, favorites, onOpenFavorite, onEdit }: Favo
       testID="favorite-list"
       data={favorites}
       keyExtractor={favorite => favorite.id}
-      renderItem={({ item }) => <FavoriteRow favorite={item} planner={planner} onPress={onOpenFavorite} />}
+      renderItem={({ item }) => <FavoriteItem favorite={item} planner={planner} onPress={onOpenFavorite} />}
       ListHeaderComponent={
         <>
           {header}

@@ -1,4 +1,4 @@
-import { getMinutesUntil, type Arrival, type Planner, type Trip } from '@pylon/core';
+import { getMinutesUntil, type Arrival, type Trip } from '@pylon/core';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RUSH_HOUR_PLUS_LABEL, RushHourPlusIcon } from '@/components/arrivals/RushHourPlusIcon';
@@ -9,17 +9,16 @@ import { Icon } from '@/components/ui/Icon';
 import { StatusPill } from '@/components/ui/StatusPill';
 import { SPACING, TONE_TOKENS } from '@/constants/theme';
 import { useClockValue } from '@/hooks/useClock';
-import { useCachedArrivals } from '@/hooks/useLiveData';
-import { useRiderContext } from '@/hooks/useRiderContext';
-import { useServiceChange } from '@/hooks/useServiceChange';
+import { useNetwork } from '@/hooks/useStaticData';
+import { arePropsEqual } from '@/utils/are-props-equal';
 import { joinLabelParts } from '@/utils/format-text';
 import { formatSpokenMinutes } from '@/utils/format-time';
-import { summarizeFavorite } from './favorite-summary';
+import type { FavoriteSummary } from './favorite-summary';
 import { LegBadges } from './LegBadges';
 
 interface FavoriteRowProps {
   favorite: Trip;
-  planner: Planner;
+  summary: FavoriteSummary;
   onPress: (favorite: Trip) => void;
 }
 
@@ -31,12 +30,9 @@ function formatSpokenNextTrain({ isDirect, isRushHourPlus }: Arrival, minutes: n
   ]);
 }
 
-export const FavoriteRow = memo(function FavoriteRow({ favorite, planner, onPress }: FavoriteRowProps): ReactElement {
-  const context = useRiderContext();
-  const { network } = context;
-  const response = useCachedArrivals(favorite.originId);
-  const serviceChange = useServiceChange(planner, favorite);
-  const { legs, nextTrain, note } = summarizeFavorite(favorite, serviceChange, response, context);
+export const FavoriteRow = memo(function FavoriteRow({ favorite, summary, onPress }: FavoriteRowProps): ReactElement {
+  const network = useNetwork();
+  const { legs, nextTrain, note } = summary;
   const minutes = useClockValue(time => (nextTrain ? getMinutesUntil(nextTrain.arrivalTime, time) : null));
   const name = getFavoriteName(favorite);
   const nextTrainLabel = nextTrain && minutes !== null && formatSpokenNextTrain(nextTrain, minutes);
@@ -65,7 +61,7 @@ export const FavoriteRow = memo(function FavoriteRow({ favorite, planner, onPres
       )}
     </CountdownRow>
   );
-});
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm, rowGap: SPACING.xs },

@@ -12,7 +12,7 @@ import { isServicePaused } from '@/components/arrivals/board-state';
 import { describeLastTrain, type TrainNote } from '@/components/arrivals/train-notes';
 import { formatClockTime, formatFirstTrain } from '@/utils/format-time';
 
-interface FavoriteSummary {
+export interface FavoriteSummary {
   /** The legs that run today. */
   legs: Leg[];
   nextTrain: Arrival | undefined;

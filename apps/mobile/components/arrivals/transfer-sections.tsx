@@ -6,12 +6,13 @@ import {
   type RiderContext,
   type TransferBoard,
 } from '@pylon/core';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { SPACING } from '@/constants/theme';
-import { formatClockTime } from '@/utils/format-time';
 import type { ArrivalSection } from './ArrivalList';
+import { isBoardEmpty } from './board-state';
 import { CONNECTION_TONES, describeLastTrain, type TrainNote } from './train-notes';
+import { TransferHeader } from './TransferHeader';
 
 function describeDeparture(
   departure: Arrival,
@@ -27,22 +28,13 @@ function describeDeparture(
   return describeLastTrain(legs, departure, context);
 }
 
-export function buildTransferSection(transfer: TransferBoard, context: RiderContext): ArrivalSection {
+function buildTransferSection(transfer: TransferBoard, context: RiderContext): ArrivalSection {
   const { legs, arrivalTime, board } = transfer;
   const stationId = getElement(legs, 0).fromStationId;
   return {
     key: stationId,
     board,
-    header: (
-      <View accessible accessibilityRole="header" style={styles.header}>
-        <AppText variant="sectionTitle">{`At ${getStationName(context.network, stationId)}`}</AppText>
-        {arrivalTime !== undefined && (
-          <AppText variant="metadata" color="textMuted">
-            {`The next train gets you there at ${formatClockTime(arrivalTime)}`}
-          </AppText>
-        )}
-      </View>
-    ),
+    header: <TransferHeader stationName={getStationName(context.network, stationId)} arrivalTime={arrivalTime} />,
     emptyState: (
       <AppText color="textMuted" style={styles.emptyState}>
         No connecting train is listed after that.
@@ -55,7 +47,13 @@ export function buildTransferSection(transfer: TransferBoard, context: RiderCont
   };
 }
 
+/** Leaves out a station about which nothing is known, as after closing. */
+export function listTransferSections(transfers: TransferBoard[], context: RiderContext): ArrivalSection[] {
+  return transfers
+    .filter(transfer => transfer.arrivalTime !== undefined || !isBoardEmpty(transfer.board))
+    .map(transfer => buildTransferSection(transfer, context));
+}
+
 const styles = StyleSheet.create({
-  header: { gap: 2, marginTop: SPACING.xxl },
   emptyState: { paddingVertical: SPACING.lg },
 });
