@@ -9,14 +9,27 @@ import type { ServerConfig } from '../config/config';
 import type { SnapshotReader } from '../ingestion/snapshot';
 import { createRequestMonitor } from '../monitoring/request-monitor';
 import type { DeviceRegistry } from '../push/device-registry';
-import { createDeviceRouter } from './device-routes';
-import { createHealthRouter } from './health-routes';
-import { createLiveRouter } from './live-routes';
+import { registerDeviceRoutes } from './device-routes';
+import { registerHealthRoutes } from './health-routes';
+import { registerLiveRoutes } from './live-routes';
 import { createErrorHandler, HttpError } from './problem';
-import { createStaticRouter } from './static-routes';
+import { registerStaticRoutes } from './static-routes';
 
 /** Writes cost far more than reads, and a trip makes only two, so they get this share of the rate limit. */
 const DEVICE_RATE_LIMIT_SHARE = 0.05;
+
+/** Omits the headers that apply only to HTML pages, which would add a sixth to the size of the mean response. */
+const setSecurityHeaders = helmet({
+  contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: "'none'", frameAncestors: "'none'" } },
+  crossOriginOpenerPolicy: false,
+  originAgentCluster: false,
+  referrerPolicy: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xFrameOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
+});
 
 export interface AppOptions {
   config: Pick<ServerConfig, 'trustProxy' | 'rateLimitPerMinute'>;
@@ -62,15 +75,16 @@ export function createApp(options: AppOptions): Express {
 
   app.use(createRequestMonitor(metricsRegistry, logger));
   app.use(createDateMiddleware(clock));
-  app.use(helmet({ contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: "'none'" } } }));
+  app.use(setSecurityHeaders);
   if (middleware) app.use(middleware);
 
-  app.use(createHealthRouter(findSnapshot, isReceivingUpdates));
+  // Routes are registered on the app itself: a request that passes through a nested router waits for an event loop turn.
+  registerHealthRoutes(app, findSnapshot, isReceivingUpdates);
   app.use(createRateLimiter(config.rateLimitPerMinute));
-  app.use(createLiveRouter(findSnapshot));
-  app.use(createStaticRouter(findSnapshot));
+  registerLiveRoutes(app, findSnapshot);
+  registerStaticRoutes(app, findSnapshot);
   app.use('/devices', createRateLimiter(Math.ceil(config.rateLimitPerMinute * DEVICE_RATE_LIMIT_SHARE)));
-  app.use(createDeviceRouter(devices));
+  registerDeviceRoutes(app, devices);
 
   app.use((_request, _response, next) => next(new HttpError(404, 'No route matches this method and path')));
   app.use(createErrorHandler(logger));

@@ -1,5 +1,5 @@
 import { deviceRegistrationSchema } from '@pylon/core';
-import express, { Router } from 'express';
+import express, { type Express } from 'express';
 import type { DeviceRegistry } from '../push/device-registry';
 import { devicePathSchema, parseParameters } from './parameters';
 import { HttpError } from './problem';
@@ -15,21 +15,17 @@ function throwUnavailableError(cause: unknown): never {
 }
 
 /** Registrations are write-only: no route reads one back. */
-export function createDeviceRouter(devices: DeviceRegistry): Router {
-  const router = Router();
-
-  router.put('/devices/:deviceId', parseJsonBody, async (request, response) => {
+export function registerDeviceRoutes(app: Express, devices: DeviceRegistry): void {
+  app.put('/devices/:deviceId', parseJsonBody, async (request, response) => {
     const { deviceId } = parseParameters(devicePathSchema, request.params);
     const registration = parseParameters(deviceRegistrationSchema, request.body);
     await devices.registerDevice(deviceId, registration).catch(throwUnavailableError);
     response.status(204).end();
   });
 
-  router.delete('/devices/:deviceId', async (request, response) => {
+  app.delete('/devices/:deviceId', async (request, response) => {
     const { deviceId } = parseParameters(devicePathSchema, request.params);
     await devices.unregisterDevice(deviceId).catch(throwUnavailableError);
     response.status(204).end();
   });
-
-  return router;
 }

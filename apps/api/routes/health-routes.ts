@@ -1,4 +1,4 @@
-import { Router, type Response } from 'express';
+import type { Express, Response } from 'express';
 import type { SnapshotReader } from '../ingestion/snapshot';
 import { HttpError } from './problem';
 import { requireSnapshot } from './require-snapshot';
@@ -7,17 +7,17 @@ function sendHealthy(response: Response): void {
   response.set('Cache-Control', 'no-store').json({ status: 'ok' });
 }
 
-export function createHealthRouter(findSnapshot: SnapshotReader, isReceivingUpdates: () => boolean): Router {
-  const router = Router();
-
-  router.get('/health/live', (_request, response) => sendHealthy(response));
+export function registerHealthRoutes(
+  app: Express,
+  findSnapshot: SnapshotReader,
+  isReceivingUpdates: () => boolean
+): void {
+  app.get('/health/live', (_request, response) => sendHealthy(response));
 
   // A failure of WMATA affects every replica alike, so they all stay ready and serve the timetable.
-  router.get('/health/ready', (_request, response) => {
+  app.get('/health/ready', (_request, response) => {
     requireSnapshot(findSnapshot);
     if (!isReceivingUpdates()) throw new HttpError(503, 'This replica cannot read updates from PostgreSQL');
     sendHealthy(response);
   });
-
-  return router;
 }

@@ -1,5 +1,5 @@
 import { formatIsoTime, serializeArrival, serializeLiveTrain } from '@pylon/core';
-import { Router, type Response } from 'express';
+import type { Express, Response } from 'express';
 import type { Snapshot, SnapshotReader } from '../ingestion/snapshot';
 import type { Forecast } from '../predictions/forecast';
 import { listStationArrivals } from '../predictions/station-arrivals';
@@ -23,11 +23,10 @@ function requireLiveForecast({ forecast, isForecastLive }: Snapshot): Forecast {
   return forecast;
 }
 
-export function createLiveRouter(findSnapshot: SnapshotReader): Router {
-  const router = Router();
+export function registerLiveRoutes(app: Express, findSnapshot: SnapshotReader): void {
   const cache = createBodyCache();
 
-  router.get('/predictions', (request, response) => {
+  app.get('/predictions', (request, response) => {
     const snapshot = requireSnapshot(findSnapshot);
     const { time, forecast } = snapshot;
     const { network, schedule } = snapshot.staticData;
@@ -38,7 +37,7 @@ export function createLiveRouter(findSnapshot: SnapshotReader): Router {
     sendLiveBody(response, body, forecast.observationTime);
   });
 
-  router.get('/trains', (request, response) => {
+  app.get('/trains', (request, response) => {
     const snapshot = requireSnapshot(findSnapshot);
     const { lineId } = parseQuery(trainsQuerySchema, request.query, snapshot.staticData.network);
     const { trains, observationTime } = requireLiveForecast(snapshot);
@@ -48,7 +47,7 @@ export function createLiveRouter(findSnapshot: SnapshotReader): Router {
     sendLiveBody(response, body, observationTime);
   });
 
-  router.get('/segments', (request, response) => {
+  app.get('/segments', (request, response) => {
     const snapshot = requireSnapshot(findSnapshot);
     const { lineId, direction } = parseQuery(segmentsQuerySchema, request.query, snapshot.staticData.network);
     const { segments, observationTime } = requireLiveForecast(snapshot);
@@ -61,13 +60,11 @@ export function createLiveRouter(findSnapshot: SnapshotReader): Router {
   });
 
   for (const resource of ['alerts', 'outages'] as const) {
-    router.get(`/${resource}`, (_request, response) => {
+    app.get(`/${resource}`, (_request, response) => {
       const fetchedRows = requireSnapshot(findSnapshot)[resource];
       if (!fetchedRows) throw new HttpError(503, `Current ${resource} are unavailable`);
       const body = cache.getBody(fetchedRows, resource, () => fetchedRows.rows);
       sendLiveBody(response, body, fetchedRows.fetchTime);
     });
   }
-
-  return router;
 }

@@ -1,4 +1,4 @@
-import { Router } from 'express';
+import type { Express } from 'express';
 import type { SnapshotReader } from '../ingestion/snapshot';
 import { createBodyCache, encodeBody, sendBody } from './body-cache';
 import { buildOpenApiDocument } from './openapi';
@@ -7,30 +7,27 @@ import { requireSnapshot } from './require-snapshot';
 /** Static data changes once a day at most. */
 const MAX_AGE_SECONDS = 3600;
 
-export function createStaticRouter(findSnapshot: SnapshotReader): Router {
-  const router = Router();
+export function registerStaticRoutes(app: Express, findSnapshot: SnapshotReader): void {
   const cache = createBodyCache();
   const openApiBody = encodeBody(buildOpenApiDocument());
 
-  router.get('/stations', (_request, response) => {
+  app.get('/stations', (_request, response) => {
     const { staticData } = requireSnapshot(findSnapshot);
     const body = cache.getBody(staticData, 'stations', () => staticData.network.stations);
     sendBody(response, body, MAX_AGE_SECONDS);
   });
 
-  router.get('/lines', (_request, response) => {
+  app.get('/lines', (_request, response) => {
     const { staticData } = requireSnapshot(findSnapshot);
     const body = cache.getBody(staticData, 'lines', () => staticData.network.lines);
     sendBody(response, body, MAX_AGE_SECONDS);
   });
 
-  router.get('/timetable', (_request, response) => {
+  app.get('/timetable', (_request, response) => {
     const { staticData } = requireSnapshot(findSnapshot);
     const body = cache.getBody(staticData, 'timetable', () => staticData.timetable);
     sendBody(response, body, MAX_AGE_SECONDS);
   });
 
-  router.get('/openapi.json', (_request, response) => sendBody(response, openApiBody, MAX_AGE_SECONDS));
-
-  return router;
+  app.get('/openapi.json', (_request, response) => sendBody(response, openApiBody, MAX_AGE_SECONDS));
 }
