@@ -1,4 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
+import { formatIsoTime } from '@pylon/core';
 
 const RETRY_INTERVAL_MS = 20;
 
@@ -19,4 +20,13 @@ export async function waitUntilLive(baseUrl: string): Promise<void> {
   for (const path of ['/health/ready', '/trains', '/alerts', '/outages']) {
     await waitUntil(`${path} answers 200`, async () => (await fetch(baseUrl + path, { method: 'HEAD' })).ok);
   }
+}
+
+/** Resolves once `url` serves the data that was fetched at `time`. */
+export function waitUntilObserved(url: string, time: number): Promise<void> {
+  const observedAt = formatIsoTime(time);
+  return waitUntil(`${url} serves the data of ${observedAt}`, async () => {
+    const { headers } = await fetch(url, { method: 'HEAD' });
+    return headers.get('Feed-Observed-At') === observedAt;
+  });
 }

@@ -2,10 +2,11 @@ import type { RequestHandler } from 'express';
 import { parseServerConfig } from '../config/config';
 import { withConnection } from '../db/connection';
 import { createTemporaryDatabase } from '../dev/database';
+import { buildFastPollSchedule, FAST_INTERVAL_MS } from '../dev/fast-poll-schedule';
 import { waitUntilLive } from '../dev/wait-until';
+import type { FeedName } from '../feeds/feed-source';
 import type { RecordedFeedOptions } from '../feeds/recorded-feed';
 import { createWmataFeed } from '../feeds/wmata-feed';
-import { FEED_NAMES, type PollSchedule } from '../ingestion/poll-schedule';
 import { createLogger } from '../monitoring/logger';
 import { startServer, type RunningServer } from '../server';
 import { createServerClient } from './server-client';
@@ -13,9 +14,6 @@ import { startWmataServer } from './wmata-server';
 
 /** A Thursday on which the fixture timetable is valid, while its noon trips are running. */
 export const START_TIME = Date.parse('2026-10-22T12:02:00-04:00');
-
-const SHORT_INTERVAL_MS = 30;
-const LONG_INTERVAL_MS = 3_600_000;
 
 interface DeploymentOptions {
   startTime?: number;
@@ -26,24 +24,12 @@ interface DeploymentOptions {
 interface ReplicaOptions {
   environment?: Record<string, string>;
   /** These feeds are polled continuously. The others are polled until they succeed once. */
-  repeatedFeeds?: (keyof PollSchedule)[];
+  repeatedFeeds?: FeedName[];
   feedTimeoutMs?: number;
   middleware?: RequestHandler;
 }
 
-function buildPollSchedule(repeatedFeeds: string[]) {
-  const entries = FEED_NAMES.map(name => [
-    name,
-    {
-      intervalMs: repeatedFeeds.includes(name) ? SHORT_INTERVAL_MS : LONG_INTERVAL_MS,
-      retryDelayMs: SHORT_INTERVAL_MS,
-    },
-  ]);
-  return Object.fromEntries(entries) as PollSchedule;
-}
-
 export type Deployment = Awaited<ReturnType<typeof createDeployment>>;
-export type Replica = Awaited<ReturnType<Deployment['startReplica']>>;
 
 /** An empty database, a stand-in for WMATA and a manual clock, shared by replicas that run in this process. */
 export async function createDeployment({ startTime = START_TIME, recording }: DeploymentOptions = {}) {
@@ -62,8 +48,8 @@ export async function createDeployment({ startTime = START_TIME, recording }: De
       clock,
       logger: createLogger(config.logLevel, { write: line => logLines.push(line) }),
       middleware,
-      pollSchedule: buildPollSchedule(repeatedFeeds),
-      electionIntervalMs: SHORT_INTERVAL_MS,
+      pollSchedule: buildFastPollSchedule(repeatedFeeds),
+      electionIntervalMs: FAST_INTERVAL_MS,
     });
     servers.add(server);
     return {

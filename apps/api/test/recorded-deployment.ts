@@ -1,4 +1,4 @@
-import { waitUntil } from '../dev/wait-until';
+import { waitUntilObserved } from '../dev/wait-until';
 import { listFetchTimes } from '../feeds/recording';
 import { createDeployment } from './deployment';
 import { getWmataDataPath } from './wmata-data';
@@ -25,8 +25,7 @@ export async function startRecordedDeployment() {
     /** Sets the clock to one of `pollTimes`, and resolves once the server has processed that poll. */
     async stepToPoll(pollTime: number) {
       deployment.setTime(pollTime);
-      const isProcessed = async () => pollTime - (await server.getObservationTime('/trains')) < 1000;
-      await waitUntil(`the poll at ${pollTime} is served`, isProcessed);
+      await waitUntilObserved(`${server.url}/trains`, pollTime);
     },
     close: deployment.close,
   };
