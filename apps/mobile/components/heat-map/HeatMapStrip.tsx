@@ -14,6 +14,7 @@ import { useNetwork } from '@/hooks/useStaticData';
 import { BandLegend } from './BandLegend';
 import { HeatMapRow } from './HeatMapRow';
 import { HeatMapSummary } from './HeatMapSummary';
+import { LineOverview } from './LineOverview';
 
 /** Leaves the preceding station visible above a stop that is scrolled to. */
 const SCROLL_MARGIN = 64;
@@ -68,6 +69,7 @@ export function HeatMapStrip({ heatMap, header }: HeatMapStripProps): ReactEleme
         <>
           <HeatMapSummary heatMap={heatMap} onShowStop={showStop} />
           <View style={styles.legend}>
+            <LineOverview network={network} stops={stops} />
             <BandLegend />
             <OutageStatusNotice status={outages.status} />
           </View>

@@ -46,5 +46,5 @@ const themedStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surfaceControl,
   },
   text: { textAlign: 'center' },
-  action: { marginTop: SPACING.md },
+  action: { marginTop: SPACING.md, paddingHorizontal: SPACING.xxl },
 }));
