@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { createApp } from '@/create-app';
 import type { ConfirmationRequest, DateTimeInputProps } from '@/dependencies';
 import type { TabParamList } from '@/navigation/routes';
+import type { NotificationTarget } from '@/services/notifications/push-gateway';
 import { startTestDevice, type TestDeviceOptions } from './test-device';
 
 // Real HTTP requests on a loaded machine can exceed the default of 1 s.
@@ -41,9 +42,9 @@ export async function renderApp(options: TestDeviceOptions = {}) {
   return Object.assign(device, {
     confirmAction,
     openSystemSettings,
-    async restart() {
+    async restart(target?: NotificationTarget) {
       screen.unmount();
-      await restartDevice();
+      await restartDevice(target);
       await mountApp();
     },
     refresh: wrapInAsyncAct(device.refresh),

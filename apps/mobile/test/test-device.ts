@@ -5,7 +5,7 @@ import type { OngoingNotification } from '@/services/background/foreground-servi
 import { pollServer } from '@/services/background/background-jobs';
 import { startBackgroundWork } from '@/services/background/start-background-work';
 import { createServices, type Services } from '@/services/create-services';
-import type { PermissionStatus } from '@/services/notifications/push-gateway';
+import type { NotificationTarget, PermissionStatus } from '@/services/notifications/push-gateway';
 import type { DeviceStatus } from '@/stores/device-status-store';
 import { createSettingsStore } from '@/stores/settings-store';
 import { createMemoryStorage, type MemoryStorage } from './memory-storage';
@@ -105,9 +105,10 @@ export async function startTestDevice(options: TestDeviceOptions = {}) {
     services: startProcess(),
     getSession: () => device.services.sessionStore.getState().session,
     listDeliveredTitles: () => pushGateway.deliveredNotifications.map(notification => notification.title),
-    /** Ends the process and launches the app again on the same storage. */
-    async restart() {
+    /** Relaunches the app on the same storage: by a notification's tap, if `target` is given. */
+    async restart(target?: NotificationTarget) {
       endProcess();
+      if (target) pushGateway.tapNotification({ target });
       device.services = startProcess();
       await device.services.hydration;
     },
@@ -115,10 +116,15 @@ export async function startTestDevice(options: TestDeviceOptions = {}) {
     async refresh() {
       await Promise.all([device.services.refreshQueries(), pollServer(device.services)]);
     },
+    /** Downloads the network and the timetable, as the app does when it opens. */
+    async loadStaticData() {
+      const { queries, queryClient } = device.services;
+      await Promise.all([queryClient.query(queries.network), queryClient.query(queries.schedule)]);
+    },
     /** Does what "Start tracking" does, but opens no screen. */
     async startTracking(trip: Trip, selection?: TrainSelection) {
-      const { queries, queryClient, permissionStore, tracker } = device.services;
-      await queryClient.query({ ...queries.schedule, staleTime: 'static' });
+      const { permissionStore, tracker } = device.services;
+      await device.loadStaticData();
       await permissionStore.getState().requestPermission();
       await tracker.startTracking(trip, selection);
     },

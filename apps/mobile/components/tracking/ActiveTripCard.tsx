@@ -93,7 +93,7 @@ function SessionCard({ session, onPress }: ActiveTripCardProps & { session: Trac
         </View>
         {hasEstimate && (
           <View style={[styles.row, styles.estimate]}>
-            <AppText variant="bodyStrong">{formatRemainder(minutes, remainingStopCount)}</AppText>
+            <AppText variant="stopName">{formatRemainder(minutes, remainingStopCount)}</AppText>
             <AppText variant="sectionTitle">{arrivalText}</AppText>
           </View>
         )}

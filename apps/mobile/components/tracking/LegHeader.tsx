@@ -1,14 +1,14 @@
 import { formatClockTime, getStationName, type LegProgress } from '@pylon/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RUSH_HOUR_PLUS_LABEL, RushHourPlusIcon } from '@/components/arrivals/RushHourPlusIcon';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { LineBadge } from '@/components/ui/LineBadge';
 import { SPACING } from '@/constants/theme';
 import { useNetwork } from '@/hooks/useStaticData';
-import { formatCount, joinLabelParts } from '@/utils/format-text';
+import { joinLabelParts } from '@/utils/format-text';
 import { formatLegTrainName } from './train-text';
+import { formatTrainDetails, TrainDetails } from './TrainDetails';
 
 interface LegHeaderProps {
   leg: LegProgress;
@@ -20,21 +20,16 @@ export function LegHeader({ leg, hasTimes }: LegHeaderProps): ReactElement {
   const { departure, isComplete } = leg;
   const title = formatLegTrainName(network, leg);
   const stationName = getStationName(network, leg.toStationId);
-  const details = [
-    hasTimes ? `${stationName} at ${formatClockTime(leg.arrivalTime)}` : `To ${stationName}`,
-    ...(departure?.cars && !isComplete ? [formatCount(departure.cars, 'car')] : []),
-  ];
+  const details = {
+    text: hasTimes ? `${stationName} at ${formatClockTime(leg.arrivalTime)}` : `To ${stationName}`,
+    train: isComplete ? null : departure,
+  };
 
   return (
     <View
       accessible
       accessibilityRole="header"
-      accessibilityLabel={joinLabelParts([
-        title,
-        ...details,
-        departure?.isRushHourPlus && RUSH_HOUR_PLUS_LABEL,
-        isComplete && 'completed',
-      ])}
+      accessibilityLabel={joinLabelParts([title, formatTrainDetails(details), isComplete && 'completed'])}
       style={styles.row}
     >
       <LineBadge network={network} lineId={leg.lineId} />
@@ -42,11 +37,8 @@ export function LegHeader({ leg, hasTimes }: LegHeaderProps): ReactElement {
         <AppText variant="bodyStrong" color={isComplete ? 'textMuted' : 'textDefault'}>
           {title}
         </AppText>
-        <AppText variant="metadata" color="textMuted">
-          {details.join(' · ')}
-        </AppText>
+        <TrainDetails {...details} />
       </View>
-      {departure?.isRushHourPlus && <RushHourPlusIcon />}
       {isComplete && <Icon name="checkmark-circle" color="statusPositive" />}
     </View>
   );

@@ -1,17 +1,23 @@
 import { getElement, getStationName, type TripProgress } from '@pylon/core';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Countdown } from '@/components/ui/Countdown';
-import { LineBadge } from '@/components/ui/LineBadge';
 import { RADII, SPACING } from '@/constants/theme';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useNetwork } from '@/hooks/useStaticData';
-import { useTheme } from '@/hooks/useTheme';
+import { createThemedStyles, useThemedStyles } from '@/hooks/useThemedStyles';
 import { useTripCountdown } from '@/hooks/useTripCountdown';
 import { formatStopHeadline, formatStopRole, isAlightingNext } from '@/utils/format-progress';
 import { joinLabelParts } from '@/utils/format-text';
 import { formatSpokenMinutes } from '@/utils/format-time';
-import { formatLegTrainName } from './train-text';
+import { NextStep } from './NextStep';
+
+/** Two lines of the larger type on a small phone, at the default font scale. */
+const MAX_LARGE_NAME_LENGTH = 20;
+
+/** Above this, a long word no longer fits beside the countdown. */
+const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.3;
 
 interface NextStopSummaryProps {
   progress: TripProgress;
@@ -19,46 +25,49 @@ interface NextStopSummaryProps {
 
 /** The one thing that a rider needs at a glance: where to board, the next stop, or where to get off. */
 export function NextStopSummary({ progress }: NextStopSummaryProps): ReactElement {
-  const { colors, isDark } = useTheme();
+  const styles = useThemedStyles(themedStyles);
   const network = useNetwork();
-  const leg = getElement(progress.legs, progress.currentLegIndex);
+  const fontScale = useFontScale();
+  const { departure } = getElement(progress.legs, progress.currentLegIndex);
   const isStanding = progress.phase === 'onboard' && progress.isAtStop;
-  const minutes = useTripCountdown(leg.departure && !isStanding ? progress.stop.arrivalTime : null);
-  const trainName = formatLegTrainName(network, leg);
+  const minutes = useTripCountdown(departure && !isStanding ? progress.stop.arrivalTime : null);
+  const name = getStationName(network, progress.stop.stationId);
   const isAlighting = isAlightingNext(progress);
-  const surfaceColor = isDark ? colors.surfaceControl : colors.surfaceRaised;
 
   return (
-    <View
-      accessible
-      accessibilityLabel={joinLabelParts([
-        formatStopHeadline(network, progress),
-        minutes !== null && formatSpokenMinutes(minutes),
-        trainName,
-      ])}
-      style={[styles.card, { backgroundColor: isAlighting ? colors.tintPositive : surfaceColor }]}
-    >
-      <View style={styles.row}>
+    <View style={[styles.card, isAlighting && styles.alightingCard]}>
+      <View
+        accessible
+        accessibilityLabel={joinLabelParts([
+          formatStopHeadline(network, progress),
+          minutes !== null && formatSpokenMinutes(minutes),
+        ])}
+        style={fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE ? styles.column : styles.row}
+      >
         <View style={styles.stop}>
           <AppText variant="sectionLabel" color={isAlighting ? 'statusPositive' : 'textMuted'}>
             {formatStopRole(progress)}
           </AppText>
-          <AppText variant="tabTitle">{getStationName(network, progress.stop.stationId)}</AppText>
+          <AppText variant={name.length * fontScale > MAX_LARGE_NAME_LENGTH ? 'screenTitle' : 'tabTitle'}>
+            {name}
+          </AppText>
         </View>
         {minutes !== null && <Countdown minutes={minutes} isMuted={progress.isStale} />}
       </View>
-      <View style={styles.row}>
-        <LineBadge network={network} lineId={leg.lineId} />
-        <AppText variant="stopName" color="textMuted">
-          {trainName}
-        </AppText>
-      </View>
+      <NextStep progress={progress} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: SPACING.md, padding: SPACING.xl, borderRadius: RADII.card },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  stop: { flex: 1, gap: 2 },
-});
+const themedStyles = createThemedStyles(({ colors, isDark }) => ({
+  card: {
+    gap: SPACING.md,
+    padding: SPACING.xl,
+    borderRadius: RADII.card,
+    backgroundColor: isDark ? colors.surfaceControl : colors.surfaceRaised,
+  },
+  alightingCard: { backgroundColor: colors.tintPositive },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.sm },
+  column: { alignItems: 'flex-start', gap: SPACING.sm },
+  stop: { flexShrink: 1, gap: 2 },
+}));

@@ -44,7 +44,9 @@ export function RebookingOffer(props: RebookingOfferProps): ReactElement {
           <ArrivalRow arrival={departure} />
         ) : (
           <ListRow>
-            <AppText color="textMuted">No train is listed yet.</AppText>
+            <AppText color="textMuted">
+              {status.kind === 'loading' ? 'Checking for trains…' : 'No train is listed yet.'}
+            </AppText>
           </ListRow>
         )}
       </View>

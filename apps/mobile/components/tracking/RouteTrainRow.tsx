@@ -1,7 +1,6 @@
 import { getStationName, type LiveTrain, type Network } from '@pylon/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RUSH_HOUR_PLUS_LABEL, RushHourPlusIcon } from '@/components/arrivals/RushHourPlusIcon';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { LineBadge } from '@/components/ui/LineBadge';
@@ -9,8 +8,9 @@ import { ListRow } from '@/components/ui/ListRow';
 import { StatusPill } from '@/components/ui/StatusPill';
 import { SPACING } from '@/constants/theme';
 import { useNetwork } from '@/hooks/useStaticData';
-import { formatCount, joinLabelParts } from '@/utils/format-text';
+import { joinLabelParts } from '@/utils/format-text';
 import { formatTrainName } from './train-text';
+import { formatTrainDetails, TrainDetails } from './TrainDetails';
 
 const TRACKED_LABEL = 'Tracking now';
 
@@ -28,27 +28,19 @@ function formatPosition(network: Network, { nextStationId, secondsToNext }: Live
 export function RouteTrainRow({ train, isTracked, onPress }: RouteTrainRowProps): ReactElement {
   const network = useNetwork();
   const position = formatPosition(network, train);
-  const details = [formatTrainName(network, train), ...(train.cars > 0 ? [formatCount(train.cars, 'car')] : [])];
+  const details = { text: formatTrainName(network, train), train };
   return (
     <ListRow
-      accessibilityLabel={joinLabelParts([
-        position,
-        ...details,
-        train.isRushHourPlus && RUSH_HOUR_PLUS_LABEL,
-        isTracked && TRACKED_LABEL,
-      ])}
+      accessibilityLabel={joinLabelParts([position, formatTrainDetails(details), isTracked && TRACKED_LABEL])}
       accessibilityHint="Tracks this train"
       onPress={onPress}
     >
       <LineBadge network={network} lineId={train.lineId} />
       <View style={styles.text}>
         <AppText variant="rowTitle">{position}</AppText>
-        <AppText variant="metadata" color="textMuted">
-          {details.join(' · ')}
-        </AppText>
+        <TrainDetails {...details} />
         {isTracked && <StatusPill label={TRACKED_LABEL} hasDot />}
       </View>
-      {train.isRushHourPlus && <RushHourPlusIcon />}
       <Icon name="chevron-forward" color="textSubtle" />
     </ListRow>
   );

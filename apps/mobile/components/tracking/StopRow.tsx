@@ -39,20 +39,15 @@ export const StopRow = memo(function StopRow(props: StopRowProps): ReactElement 
   const minutes = useTripCountdown(arrivalTime);
   const name = getStationName(network, stationId);
   const timeText = arrivalTime === null ? undefined : formatStopTime(arrivalTime, minutes);
-  const caption = ROLE_CAPTIONS[role];
   const stationOutages = listStationOutages(network, outages, stationId);
+  const notes = [ROLE_CAPTIONS[role], formatOutageSummary(stationOutages)].filter(Boolean);
   const isEmphasized = isNext || role !== 'pass';
   const variant = isEmphasized ? 'bodyStrong' : 'body';
 
   return (
     <View
       accessible
-      accessibilityLabel={joinLabelParts([
-        name,
-        minutes ? formatSpokenMinutes(minutes) : timeText,
-        caption,
-        formatOutageSummary(stationOutages),
-      ])}
+      accessibilityLabel={joinLabelParts([name, minutes ? formatSpokenMinutes(minutes) : timeText, ...notes])}
       testID="stop-row"
       style={styles.row}
     >
@@ -69,9 +64,9 @@ export const StopRow = memo(function StopRow(props: StopRowProps): ReactElement 
             <Icon key={unitType} name={unitType} color="statusWarning" />
           ))}
         </View>
-        {caption !== undefined && (
+        {role !== 'pass' && (
           <AppText variant="caption" color="textMuted">
-            {caption}
+            {notes.join(' · ')}
           </AppText>
         )}
       </View>

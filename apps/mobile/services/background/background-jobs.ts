@@ -12,7 +12,8 @@ export function expectsNotifications({ canNotify, findActiveSessionId, favorites
 
 /** One poll. It is the same in the foreground, in Android's foreground service and in the background task. */
 export async function pollServer(services: Services): Promise<void> {
-  await Promise.all([services.tracker.refreshSession(), expectsNotifications(services) && services.checkIncidents()]);
+  await services.tracker.refreshSession();
+  if (expectsNotifications(services)) await services.checkIncidents();
 }
 
 /** Catches up after a launch, a suspension or a lost connection, during which the permission and token may change. */

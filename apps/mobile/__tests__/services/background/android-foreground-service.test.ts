@@ -8,6 +8,9 @@ jest.mock('react-native-background-actions', () => ({
   updateNotification: jest.fn(),
 }));
 
+jest.mock('expo-linking', () => ({ addEventListener: jest.fn() }));
+
+const linking = jest.requireMock('expo-linking');
 const library = jest.requireMock('react-native-background-actions');
 const NOTIFICATION = { title: 'Next stop: Rosslyn', body: 'Arrive at Metro Center at 12:10 PM' };
 
@@ -104,4 +107,16 @@ it('resets the library when the system never runs the task, so that a later upda
 
   await rejection;
   expect(library.stop).toHaveBeenCalledTimes(1);
+});
+
+it("reports a tap when the system opens the notification's link", async () => {
+  const service = createAndroidForegroundService();
+  const handler = jest.fn();
+  service.onPress(handler);
+  service.show(NOTIFICATION);
+  await runServiceTask();
+
+  linking.addEventListener.mock.lastCall[1]({ url: library.start.mock.lastCall[1].linkingURI });
+
+  expect(handler).toHaveBeenCalledTimes(1);
 });

@@ -4,9 +4,11 @@ import * as ExpoNotifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { createExpoPushGateway } from '@/services/notifications/expo-push-gateway';
 import type { LocalNotification } from '@/services/notifications/push-gateway';
+import { createMemoryStorage } from '@/test/memory-storage';
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { DEFAULT: 5, HIGH: 6 },
+  PermissionStatus: { DENIED: 'denied' },
   SchedulableTriggerInputTypes: { DATE: 'date' },
   addNotificationResponseReceivedListener: jest.fn(),
   cancelScheduledNotificationAsync: jest.fn(),
@@ -22,6 +24,10 @@ jest.mock('expo-notifications', () => ({
 }));
 
 const library = jest.requireMock('expo-notifications');
+
+function createGateway(storage = createMemoryStorage()) {
+  return createExpoPushGateway(storage);
+}
 
 function buildNotification(overrides: Partial<LocalNotification> = {}): LocalNotification {
   return {
@@ -40,7 +46,7 @@ function buildResponse(data: unknown) {
 }
 
 async function getScheduledRequest(overrides: Partial<LocalNotification>) {
-  await createExpoPushGateway().schedule(buildNotification(overrides));
+  await createGateway().schedule(buildNotification(overrides));
   return library.scheduleNotificationAsync.mock.lastCall[0];
 }
 
@@ -98,7 +104,7 @@ describe('schedule', () => {
   });
 
   it('shows a banner with sound while the app is in the foreground', async () => {
-    createExpoPushGateway();
+    createGateway();
 
     const behavior = await library.setNotificationHandler.mock.lastCall[0].handleNotification();
 
@@ -113,7 +119,7 @@ describe('cancelNotification', () => {
   ])('reports whether %s was pending: %s', async (id, expected) => {
     library.getAllScheduledNotificationsAsync.mockResolvedValue([{ identifier: 'alight' }]);
 
-    expect(await createExpoPushGateway().cancelNotification(id)).toBe(expected);
+    expect(await createGateway().cancelNotification(id)).toBe(expected);
     expect(library.cancelScheduledNotificationAsync).toHaveBeenCalledWith(id);
   });
 });
@@ -122,13 +128,13 @@ describe('register', () => {
   it("resolves to the operating system's token", async () => {
     library.getDevicePushTokenAsync.mockResolvedValue({ type: 'ios', data: 'device-token' });
 
-    expect(await createExpoPushGateway().register('device-id')).toBe('device-token');
+    expect(await createGateway().register('device-id')).toBe('device-token');
   });
 
   it('resolves to null when the build has no push configuration', async () => {
     library.getDevicePushTokenAsync.mockRejectedValue(new Error('E_REGISTRATION_FAILED'));
 
-    expect(await createExpoPushGateway().register('device-id')).toBeNull();
+    expect(await createGateway().register('device-id')).toBeNull();
   });
 });
 
@@ -141,7 +147,7 @@ describe('onMessage', () => {
 
   it('reports the target that a tapped notification was scheduled with', async () => {
     const { content } = await getScheduledRequest({ target: { screen: 'Alerts' } });
-    createExpoPushGateway().onMessage(handler);
+    createGateway().onMessage(handler);
 
     tapNotification(content.data);
 
@@ -151,7 +157,7 @@ describe('onMessage', () => {
   it('reports the tap that launched the app to the first subscriber only', () => {
     library.getLastNotificationResponse.mockReturnValue(buildResponse({ screen: 'TripTracker' }));
     library.clearLastNotificationResponse.mockImplementation(() => library.getLastNotificationResponse.mockReset());
-    const gateway = createExpoPushGateway();
+    const gateway = createGateway();
 
     gateway.onMessage(handler);
     gateway.onMessage(handler);
@@ -160,7 +166,7 @@ describe('onMessage', () => {
   });
 
   it('ignores a tap on a notification with an unknown target', () => {
-    createExpoPushGateway().onMessage(handler);
+    createGateway().onMessage(handler);
 
     tapNotification({ screen: 'RemovedScreen' });
 
@@ -172,13 +178,28 @@ describe('permission', () => {
   it('reads the status without showing the dialog', async () => {
     library.getPermissionsAsync.mockResolvedValue({ status: 'undetermined' });
 
-    expect(await createExpoPushGateway().getPermissionStatus()).toBe('undetermined');
+    expect(await createGateway().getPermissionStatus()).toBe('undetermined');
     expect(library.requestPermissionsAsync).not.toHaveBeenCalled();
+  });
+
+  it('reports undetermined before the first request, which Android 13+ calls denied', async () => {
+    library.getPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain: true });
+
+    expect(await createGateway().getPermissionStatus()).toBe('undetermined');
+  });
+
+  it('reports denied after a refusal in an earlier launch, although Android would ask again', async () => {
+    const storage = createMemoryStorage();
+    library.requestPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain: true });
+    library.getPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain: true });
+    await createGateway(storage).requestPermission();
+
+    expect(await createGateway(storage).getPermissionStatus()).toBe('denied');
   });
 
   it('reports a refused request as denied', async () => {
     library.requestPermissionsAsync.mockResolvedValue({ status: 'denied' });
 
-    expect(await createExpoPushGateway().requestPermission()).toBe('denied');
+    expect(await createGateway().requestPermission()).toBe('denied');
   });
 });

@@ -1,0 +1,55 @@
+import { getElement, getStationName, type LegProgress, type Network, type TripProgress } from '@pylon/core';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CONNECTION_TONES } from '@/components/arrivals/train-notes';
+import { AppText } from '@/components/ui/AppText';
+import { LineBadge } from '@/components/ui/LineBadge';
+import { SPACING, TONE_TOKENS } from '@/constants/theme';
+import { useNetwork } from '@/hooks/useStaticData';
+import { isAlightingNext } from '@/utils/format-progress';
+import { formatCount, joinLabelParts } from '@/utils/format-text';
+import { formatLegTrainName } from './train-text';
+
+const TIGHT_CONNECTION_LABEL = 'Tight connection';
+
+interface NextStepProps {
+  progress: TripProgress;
+}
+
+/** `leg` is the one that the rider boards next, or the final one. */
+function describeNextStep(network: Network, progress: TripProgress): { leg: LegProgress; text: string } {
+  const leg = getElement(progress.legs, progress.currentLegIndex);
+  if (progress.phase !== 'onboard') return { leg, text: formatLegTrainName(network, leg) };
+
+  const nextLeg = progress.legs[progress.currentLegIndex + 1];
+  const isAlighting = isAlightingNext(progress);
+  const legEnd = `${getStationName(network, leg.toStationId)} in ${formatCount(leg.remainingStops.length, 'stop')}`;
+  if (!nextLeg) return { leg, text: isAlighting ? 'Your stop is next' : `Get off at ${legEnd}` };
+  return { leg: nextLeg, text: isAlighting ? `Then ${formatLegTrainName(network, nextLeg)}` : `Change at ${legEnd}` };
+}
+
+/** What the rider has to do next. On a long leg, the list shows it only after scrolling. */
+export function NextStep({ progress }: NextStepProps): ReactElement {
+  const network = useNetwork();
+  const { leg, text } = describeNextStep(network, progress);
+  const connectionLabel = leg.connection?.label ?? 'walk';
+  const isTight = connectionLabel !== 'walk';
+  return (
+    <View accessible accessibilityLabel={joinLabelParts([text, isTight && TIGHT_CONNECTION_LABEL])} style={styles.row}>
+      <LineBadge network={network} lineId={leg.lineId} />
+      <View style={styles.text}>
+        <AppText variant="stopName">{text}</AppText>
+        {isTight && (
+          <AppText variant="captionStrong" color={TONE_TOKENS[CONNECTION_TONES[connectionLabel]].foreground}>
+            {TIGHT_CONNECTION_LABEL}
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  text: { flex: 1 },
+});
