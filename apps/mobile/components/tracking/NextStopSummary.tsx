@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Countdown } from '@/components/ui/Countdown';
 import { RADII, SPACING } from '@/constants/theme';
-import { useFontScale } from '@/hooks/useFontScale';
+import { useFontScale, useHasLargeText } from '@/hooks/useFontScale';
 import { useNetwork } from '@/hooks/useStaticData';
 import { createThemedStyles, useThemedStyles } from '@/hooks/useThemedStyles';
 import { useTripCountdown } from '@/hooks/useTripCountdown';
@@ -16,9 +16,6 @@ import { NextStep } from './NextStep';
 /** Two lines of the larger type on a small phone, at the default font scale. */
 const MAX_LARGE_NAME_LENGTH = 20;
 
-/** Above this, a long word no longer fits beside the countdown. */
-const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.3;
-
 interface NextStopSummaryProps {
   progress: TripProgress;
 }
@@ -28,6 +25,7 @@ export function NextStopSummary({ progress }: NextStopSummaryProps): ReactElemen
   const styles = useThemedStyles(themedStyles);
   const network = useNetwork();
   const fontScale = useFontScale();
+  const hasLargeText = useHasLargeText();
   const { departure } = getElement(progress.legs, progress.currentLegIndex);
   const isStanding = progress.phase === 'onboard' && progress.isAtStop;
   const minutes = useTripCountdown(departure && !isStanding ? progress.stop.arrivalTime : null);
@@ -42,7 +40,7 @@ export function NextStopSummary({ progress }: NextStopSummaryProps): ReactElemen
           formatStopHeadline(network, progress),
           minutes !== null && formatSpokenMinutes(minutes),
         ])}
-        style={fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE ? styles.column : styles.row}
+        style={hasLargeText ? styles.column : styles.row}
       >
         <View style={styles.stop}>
           <AppText variant="sectionLabel" color={isAlighting ? 'statusPositive' : 'textMuted'}>
