@@ -8,7 +8,6 @@ import {
   MINUTE_MS,
   reconcileNotifications,
   startSession,
-  stopSession,
   trackingSessionSchema,
   updateSession,
   type Incidents,
@@ -111,10 +110,6 @@ export class TestRide {
   applyCorrection(correction: SessionCorrection) {
     const observation = this.fetchObservation(getCorrectionRequests(this.session));
     return this.saveSession(correctSession(this.session, correction, observation, this.context));
-  }
-
-  stopTracking() {
-    return this.saveSession(stopSession(this.session));
   }
 
   listDelivered(kind: NotificationKind) {

@@ -23,6 +23,8 @@ export function listActiveAlerts(alerts: Alert[], currentTime: number): Alert[] 
  * An alert without `lineIds` is on every line, and one without `stationIds` is at every station.
  */
 export function listTripAlerts(network: Network, alerts: Alert[], legs: Leg[], currentTime: number): Alert[] {
+  if (alerts.length === 0) return [];
+
   const lineIds = legs.flatMap(leg => listLegLineIds(network, leg));
   const stationIds = legs
     .flatMap(leg => listLegStationIds(network, leg))

@@ -1,6 +1,7 @@
 import type { Arrival } from '../live-data/arrival';
 import { findTrainPath } from '../network/line-path';
 import { listGroupStationIds, type Network } from '../network/network';
+import { memoizeByReference } from '../planning/memoize';
 
 /** The part of a train's run from `stationId` to its end station. */
 export type RemainingRun = Pick<Arrival, 'lineId' | 'stationId' | 'endStationId'>;
@@ -12,16 +13,37 @@ export interface LegTarget {
   destinationId: string;
 }
 
-/** Returns whether the train stops at `stationId`, on either level, after `run.stationId`. */
+/** Every arrival of every favorite is checked on each clock tick, and a network has only a few hundred distinct runs. */
+const getRunCache = memoizeByReference<Network, Map<string, Map<string, number>>>(() => new Map());
+
+/** Maps the code of each station ahead, on either level, to the number of stops from `run.stationId`. */
+export function getStopCounts(network: Network, run: RemainingRun): ReadonlyMap<string, number> {
+  const cache = getRunCache(network);
+  const key = `${run.lineId} ${run.stationId} ${run.endStationId}`;
+  const cachedStopCounts = cache.get(key);
+  if (cachedStopCounts) return cachedStopCounts;
+
+  const stopCounts = buildStopCounts(network, run);
+  cache.set(key, stopCounts);
+  return stopCounts;
+}
+
+function buildStopCounts(network: Network, { lineId, stationId, endStationId }: RemainingRun): Map<string, number> {
+  const stationIds = findTrainPath(network, lineId, stationId, endStationId)?.stationIds.slice(1) ?? [];
+  return new Map(stationIds.flatMap((id, index) => listGroupStationIds(network, id).map(code => [code, index + 1])));
+}
+
 export function isStationAhead(network: Network, run: RemainingRun, stationId: string): boolean {
-  const path = findTrainPath(network, run.lineId, run.stationId, run.endStationId);
-  return path !== undefined && listGroupStationIds(network, stationId).some(id => path.stationIds.includes(id, 1));
+  return getStopCounts(network, run).has(stationId);
 }
 
 /** Keeps the trains, of any line, that reach the end of the leg or of the trip. Only the latter are `isDirect`. */
 export function filterTowardDestination(network: Network, arrivals: Arrival[], target: LegTarget): Arrival[] {
-  return arrivals.flatMap(arrival => {
-    const isDirect = isStationAhead(network, arrival, target.destinationId);
-    return isDirect || isStationAhead(network, arrival, target.toStationId) ? [{ ...arrival, isDirect }] : [];
-  });
+  const qualifying: Arrival[] = [];
+  for (const arrival of arrivals) {
+    const stopCounts = getStopCounts(network, arrival);
+    const isDirect = stopCounts.has(target.destinationId);
+    if (isDirect || stopCounts.has(target.toStationId)) qualifying.push({ ...arrival, isDirect });
+  }
+  return qualifying;
 }

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../time/instants';
 
-export const MAX_LIVE_DATA_AGE_MS = MINUTE_MS;
+const MAX_LIVE_DATA_AGE_MS = MINUTE_MS;
 
 /** Returns whether data observed at `observationTime` is too old to be presented as live. */
 export function isStale(observationTime: number, currentTime: number): boolean {

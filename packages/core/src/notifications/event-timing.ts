@@ -1,19 +1,26 @@
 import { DWELL_MS } from '../arrivals/arrivals-response';
 import { getElement } from '../collections';
-import { isStale, MAX_LIVE_DATA_AGE_MS } from '../live-data/staleness';
+import { isStale } from '../live-data/staleness';
 import type { RiderContext } from '../rider-context';
 import type { TrackedLeg } from '../schemas/tracking-session';
 import { getLegArrivalTime, getLegDepartureTime, hasBoarded, listRemainingStops } from '../session/tracked-leg';
 import { MINUTE_MS, SECOND_MS } from '../time/instants';
 
 const APPROACH_NOTICE_MS = 2 * MINUTE_MS;
-const FINAL_APPROACH_MS = MINUTE_MS;
+const FINAL_APPROACH_MS = 75 * SECOND_MS;
 
 /** The least time in which a rider can reach the doors. */
-const MIN_NOTICE_MS = 30 * SECOND_MS;
+const MIN_NOTICE_MS = 45 * SECOND_MS;
 
-/** The share of the time until a predicted event by which a train may be early. A late prompt is useless. */
+/** On a long segment, an estimate at the previous stop would come so early that the rider forgets it. */
+const MAX_NOTICE_PER_STOP_MS = 150 * SECOND_MS;
+
+/** Three polls at the slowest setting. After this long without an update, the phone is offline or suspended. */
+const UPDATE_TIMEOUT_MS = 90 * SECOND_MS;
+
+/** The share of the time until a predicted arrival by which a train may be early. A late prompt is useless. */
 const EARLY_RUNNING_RATIO = 0.03;
+const MAX_EARLY_RUNNING_MS = 2 * MINUTE_MS;
 
 export interface EventTiming {
   /** Whether live data shows that the event is happening now. */
@@ -28,7 +35,7 @@ export function getApproachTiming(leg: TrackedLeg, updateTime: number, { current
   const eventTime = departureTime - APPROACH_NOTICE_MS;
   return {
     isObserved: leg.departure?.kind === 'live' && !isStale(updateTime, currentTime) && eventTime <= currentTime,
-    fallbackTime: getFallbackTime(eventTime, departureTime, updateTime),
+    fallbackTime: Math.min(deferEstimate(eventTime, updateTime), departureTime - MIN_NOTICE_MS),
   };
 }
 
@@ -39,34 +46,39 @@ export function getAlightTiming(
   { settings, currentTime }: RiderContext
 ): EventTiming {
   const { alightStopsBefore } = settings;
-  const eventTime = getAlightEventTime(leg, alightStopsBefore);
+  const eventTime = estimateAlightEventTime(leg, alightStopsBefore);
   const stopCount = listRemainingStops(leg).length;
   const isInRange =
     alightStopsBefore === 0 ? stopCount === 1 && eventTime <= currentTime : stopCount <= alightStopsBefore;
-  const marginMs = Math.max(0, eventTime - Math.max(updateTime, getLegDepartureTime(leg))) * EARLY_RUNNING_RATIO;
   return {
     isObserved: hasBoarded(leg) && isInRange && !isStale(updateTime, currentTime),
-    fallbackTime: getFallbackTime(eventTime - marginMs, getLegArrivalTime(leg), updateTime),
+    fallbackTime: Math.min(
+      deferEstimate(eventTime, updateTime),
+      getEarliestArrivalTime(leg, updateTime) - MIN_NOTICE_MS
+    ),
   };
 }
 
 /** Without an update, the arrival is announced once the train should have stopped and opened its doors. */
 export function getArrivalTiming(leg: TrackedLeg, updateTime: number): EventTiming {
-  return {
-    isObserved: false,
-    fallbackTime: Math.max(getLegArrivalTime(leg) + DWELL_MS, updateTime + MAX_LIVE_DATA_AGE_MS),
-  };
+  return { isObserved: false, fallbackTime: deferEstimate(getLegArrivalTime(leg) + DWELL_MS, updateTime) };
 }
 
-function getAlightEventTime(leg: TrackedLeg, alightStopsBefore: number): number {
-  if (alightStopsBefore === 0) return getLegArrivalTime(leg) - FINAL_APPROACH_MS;
+function estimateAlightEventTime(leg: TrackedLeg, alightStopsBefore: number): number {
+  const arrivalTime = getLegArrivalTime(leg);
+  if (alightStopsBefore === 0) return arrivalTime - FINAL_APPROACH_MS;
 
   const stopIndex = leg.stops.length - 1 - alightStopsBefore;
-  return stopIndex > 0 ? getElement(leg.stops, stopIndex).arrivalTime : getLegDepartureTime(leg) + DWELL_MS;
+  const stopTime = stopIndex > 0 ? getElement(leg.stops, stopIndex).arrivalTime : getLegDepartureTime(leg) + DWELL_MS;
+  return Math.max(stopTime, arrivalTime - alightStopsBefore * MAX_NOTICE_PER_STOP_MS);
 }
 
-/** An estimate waits for the observed event while the data is live, but not beyond the last useful moment before `stopTime`. */
-function getFallbackTime(eventTime: number, stopTime: number, updateTime: number): number {
-  const staleTime = updateTime + MAX_LIVE_DATA_AGE_MS;
-  return Math.round(Math.min(Math.max(eventTime, staleTime), stopTime - MIN_NOTICE_MS));
+function getEarliestArrivalTime(leg: TrackedLeg, updateTime: number): number {
+  const arrivalTime = getLegArrivalTime(leg);
+  return arrivalTime - Math.round(Math.min(MAX_EARLY_RUNNING_MS, (arrivalTime - updateTime) * EARLY_RUNNING_RATIO));
+}
+
+/** While updates keep coming, an estimate gives way to the observed event. */
+function deferEstimate(eventTime: number, updateTime: number): number {
+  return Math.max(eventTime, updateTime + UPDATE_TIMEOUT_MS);
 }

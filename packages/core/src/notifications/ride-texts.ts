@@ -33,7 +33,13 @@ export function formatTransferText(
   isObserved: boolean
 ): NotificationText {
   const instruction = formatAlightInstruction(network, getElement(session.legs, legIndex), isObserved);
-  return { title: 'Transfer coming up', body: `${instruction} ${formatConnection(network, session, legIndex + 1)}` };
+  const connection = findLegConnection(session, legIndex + 1);
+  // A lock screen may show little more than the title.
+  const title = connection ? `Transfer ahead: ${formatConnectionWait(connection)}` : 'Transfer ahead';
+  return {
+    title,
+    body: `${instruction} ${formatBoardingInstruction(network, getElement(session.legs, legIndex + 1))}`,
+  };
 }
 
 export function formatArrivalText(network: Network, leg: TrackedLeg, isObserved: boolean): NotificationText {
@@ -68,13 +74,9 @@ function formatDistance(network: Network, leg: TrackedLeg): string {
     : 'the next stop';
 }
 
-function formatConnection(network: Network, session: TrackingSession, legIndex: number): string {
-  const leg = getElement(session.legs, legIndex);
+function formatBoardingInstruction(network: Network, leg: TrackedLeg): string {
   const train = formatTrain(network, leg);
-  if (leg.isAfterLastTrain) return `The last ${train} leaves before you get there.`;
-
-  const connection = findLegConnection(session, legIndex);
-  return connection ? `Take the ${train}. ${formatConnectionWait(connection)}.` : `Take the next ${train}.`;
+  return leg.isAfterLastTrain ? `The last ${train} leaves before you get there.` : `Take the ${train}.`;
 }
 
 /** Formats "Red Line train to Glenmont", or "Red Line train" if no train is known. */

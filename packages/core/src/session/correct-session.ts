@@ -39,11 +39,6 @@ export function correctSession(
   return applyObservation({ ...corrected, lastUpdate }, observation, context);
 }
 
-/** Ends the session at the rider's request. */
-export function stopSession(session: TrackingSession): TrackingSession {
-  return { ...session, state: 'cancelled', interruption: null };
-}
-
 function applyCorrection(
   session: TrackingSession,
   correction: SessionCorrection,

@@ -1,7 +1,8 @@
 import { extendWithTimetable, type ArrivalsResponse } from '../arrivals/arrivals-response';
 import { sortByArrivalTime } from '../arrivals/merge-arrivals';
+import { getStopCounts } from '../arrivals/toward-destination';
 import type { Arrival } from '../live-data/arrival';
-import { findTrainPath, listLegStationIds } from '../network/line-path';
+import { listLegStationIds } from '../network/line-path';
 import type { RiderContext } from '../rider-context';
 import type { TrackedLeg } from '../schemas/tracking-session';
 import type { Leg } from '../schemas/trip';
@@ -44,13 +45,13 @@ function listDeparturesInRange(
   context: RiderContext
 ): Arrival[] {
   const { network, currentTime } = context;
-  const stationIds = listLegStationIds(network, leg);
+  const onwardStationIds = listLegStationIds(network, leg).slice(1);
   const departures = extendWithTimetable(leg.fromStationId, response, range, context)
     // A listed train whose time has passed is standing at the platform.
     .filter(departure => Math.max(departure.arrivalTime, currentTime) >= range.startTime)
-    .filter(({ lineId, stationId, endStationId }) => {
-      const path = findTrainPath(network, lineId, stationId, endStationId);
-      return stationIds.every((id, index) => path?.stationIds[index] === id);
+    .filter(departure => {
+      const stopCounts = getStopCounts(network, departure);
+      return onwardStationIds.every((id, index) => stopCounts.get(id) === index + 1);
     });
   return sortByArrivalTime(departures);
 }

@@ -7,7 +7,6 @@ import { findLastTrainWarning, type LastTrainWarning } from '../planning/last-tr
 import type { RiderContext } from '../rider-context';
 import type { SessionState, TrackingSession } from '../schemas/tracking-session';
 import type { Leg } from '../schemas/trip';
-import { getMinutesUntil } from '../time/instants';
 import { extrapolateSession } from './extrapolate-session';
 import { findLegConnection } from './plan-connections';
 import { needsLiveData } from './session-observation';
@@ -21,10 +20,6 @@ import {
   listRemainingStops,
 } from './tracked-leg';
 
-export interface StopProgress extends StopTime {
-  minutes: number;
-}
-
 export interface LegProgress extends Pick<Leg, 'fromStationId' | 'toStationId'> {
   /** The line of the expected train, or the planned line if no train is known. */
   lineId: string;
@@ -32,7 +27,7 @@ export interface LegProgress extends Pick<Leg, 'fromStationId' | 'toStationId'> 
   departureTime: number;
   arrivalTime: number;
   isComplete: boolean;
-  remainingStops: StopProgress[];
+  remainingStops: StopTime[];
   /** The transfer with which the leg begins, until the rider has boarded. */
   connection: Connection | undefined;
 }
@@ -43,10 +38,9 @@ export interface TripProgress {
   /** What the rider is doing, also while `state` is 'lost'. */
   phase: RidePhase;
   /** The boarding station until the train departs; then the stop that the train is approaching or standing at. */
-  stop: StopProgress;
+  stop: StopTime;
   isAtStop: boolean;
   arrivalTime: number;
-  minutesLeft: number;
   remainingStopCount: number;
   totalStopCount: number;
   legs: LegProgress[];
@@ -63,16 +57,15 @@ export function getTripProgress(storedSession: TrackingSession, context: RiderCo
   const { currentTime } = context;
   const session = extrapolateSession(storedSession, currentTime);
   const currentLeg = getCurrentLeg(session);
-  const legs = session.legs.map((_, legIndex) => getLegProgress(session, legIndex, currentTime));
+  const legs = session.legs.map((_, legIndex) => getLegProgress(session, legIndex));
   const { arrivalTime } = getElement(legs, -1);
   const updateTime = Date.parse(session.lastUpdate);
   return {
     state: session.state,
     phase: getRidePhase(currentLeg),
-    stop: getStopProgress(getElement(currentLeg.stops, currentLeg.nextStopIndex), currentTime),
+    stop: getElement(currentLeg.stops, currentLeg.nextStopIndex),
     isAtStop: currentLeg.isAtStop,
     arrivalTime,
-    minutesLeft: getMinutesUntil(arrivalTime, currentTime),
     remainingStopCount: legs.reduce((count, leg) => count + leg.remainingStops.length, 0),
     totalStopCount: session.legs.reduce((count, leg) => count + leg.stops.length - 1, 0),
     legs,
@@ -84,7 +77,7 @@ export function getTripProgress(storedSession: TrackingSession, context: RiderCo
   };
 }
 
-function getLegProgress(session: TrackingSession, legIndex: number, currentTime: number): LegProgress {
+function getLegProgress(session: TrackingSession, legIndex: number): LegProgress {
   const leg = getElement(session.legs, legIndex);
   return {
     fromStationId: leg.fromStationId,
@@ -94,13 +87,9 @@ function getLegProgress(session: TrackingSession, legIndex: number, currentTime:
     departureTime: getLegDepartureTime(leg),
     arrivalTime: getLegArrivalTime(leg),
     isComplete: isLegComplete(leg),
-    remainingStops: listRemainingStops(leg).map(stop => getStopProgress(stop, currentTime)),
+    remainingStops: listRemainingStops(leg),
     connection: hasBoarded(leg) ? undefined : findLegConnection(session, legIndex),
   };
-}
-
-function getStopProgress(stop: StopTime, currentTime: number): StopProgress {
-  return { ...stop, minutes: getMinutesUntil(stop.arrivalTime, currentTime) };
 }
 
 /** The session's own connections include live trains, so they decide whether one is missing, not the timetable. */
