@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { findTrainPath, listLegLineIds, listLegStationIds } from '../../src';
+import { findTrainPath, listLegLineIds, listLegStationIds, listLegTerminalIds } from '../../src';
 import { buildLeg } from '../../test/builders';
 import { network } from '../../test/network-fixture';
 
@@ -31,4 +31,12 @@ test('a leg to a station that the network lacks keeps its two ends', () => {
   const leg = { ...buildLeg('RD A01 B03'), toStationId: 'Z99' };
 
   expect(listLegStationIds(network, leg)).toEqual(['A01', 'Z99']);
+});
+
+test('a leg before a junction runs toward the terminals of both branches', () => {
+  expect(listLegTerminalIds(network, buildLeg('SV N12 C01'))).toEqual(['G05', 'D13']);
+});
+
+test('a leg that ends on a branch runs toward the terminal of that branch', () => {
+  expect(listLegTerminalIds(network, buildLeg('SV N12 G01'))).toEqual(['G05']);
 });

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { findStationGroup, getStationName, isSameStation } from '../../src';
+import { findStationGroup, getStationName, isSameStation, findLine, listLineStationGroups } from '../../src';
 import { network } from '../../test/network-fixture';
 
 test('the group of a two-level station has the codes and lines of both levels', () => {
@@ -21,4 +21,12 @@ test('adjacent stations are not the same station', () => {
 
 test('an unknown station is named by its code', () => {
   expect(getStationName(network, 'Z99')).toBe('Z99');
+});
+
+test('a line with branches lists each of its stations once', () => {
+  const groups = listLineStationGroups(network, findLine(network, 'SV')!);
+
+  expect(groups.map(group => group.id).join(' ')).toBe(
+    'N12 N10 N06 N02 K05 K04 C05 C04 A01 D02 D03 D08 G01 G05 D09 D13'
+  );
 });

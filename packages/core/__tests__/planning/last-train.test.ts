@@ -20,6 +20,13 @@ describe('findLastTrain', () => {
     expect(findLastTrain(context, getClockTime('22:09'))).toBeUndefined();
   });
 
+  test('there is no last train when trains run all night', () => {
+    const allNightSchedule = buildTestSchedule({ 'OR K08 D13': ['00:05', '23:55'] }, ['2026-10-28', '2026-10-29']);
+    const allNightContext = { ...context, schedule: allNightSchedule, legs: legs.slice(0, 1) };
+
+    expect(findLastTrain(allNightContext, getClockTime('23:50'))).toBeUndefined();
+  });
+
   test('the last train of a direct trip is the last of the line', () => {
     const directContext = { ...context, legs: legs.slice(0, 1) };
 

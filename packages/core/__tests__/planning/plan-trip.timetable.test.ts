@@ -161,6 +161,18 @@ describe('outside service hours', () => {
   });
 });
 
+test('a direct train that runs hours later is not offered', () => {
+  const schedule = buildTestSchedule({ 'YL C15 E01': ['12:00'], 'YL C15 E10': ['16:00'], 'GR F11 E10': ['12:08'] });
+
+  expect(listRoutes(plan(schedule, { originId: 'C15', destinationId: 'E10' }))).toEqual(['YL C15 E01, GR E01 E10']);
+});
+
+test("when trains run all night, a journey connects to the next day's first train", () => {
+  const schedule = buildTestSchedule({ 'OR K08 D13': ['23:55'], 'RD A15 B11': ['00:00'] }, TWO_DAYS);
+
+  expect(listTripIds(plan(schedule, {}, getClockTime('23:50')))).toEqual(['OR K08 D13 23:55', 'RD A15 B11 00:00']);
+});
+
 describe('during a closure', () => {
   const RED_LINE_CLOSED_DOWNTOWN = { 'OR K08 D13': ['12:00'], 'RD A15 A02': ['12:10'], 'RD B11 B03': ['12:40'] };
 

@@ -12,7 +12,7 @@ export interface Journey {
   arrivalTime: number;
 }
 
-/** A journey lies within one service `day`, because stations close overnight. */
+/** A journey uses only the `journeyTripGroups` of `day`, because stations close overnight. */
 export interface JourneyContext {
   schedule: Schedule;
   day: ScheduleDay;

@@ -33,7 +33,7 @@ export interface EndOfService {
  */
 export function findLastTrain({ schedule, legs, isStepFree }: LastTrainContext, currentTime: number): Ride | undefined {
   const day = findScheduleDay(schedule, currentTime);
-  const journey = day && findLatestJourney({ schedule, day, isStepFree }, legs, day.endTime);
+  const journey = day && findLatestJourney({ schedule, day, isStepFree }, legs, Infinity);
   return journey && journey.departureTime - currentTime <= LAST_TRAIN_NOTICE_MS ? journey.rides[0] : undefined;
 }
 
@@ -67,7 +67,10 @@ export function findLastTrainWarning(context: LastTrainContext, departure: Arriv
   return departure.scheduledTripId === lastTrain.scheduledTripId ? { kind: 'lastTrain' } : undefined;
 }
 
-/** Finds how the service day ends for a rider who can board from `boardingTime`. Undefined earlier in the day. */
+/**
+ * Finds how the service day ends for a rider who can board from `boardingTime`.
+ * Undefined earlier in the day, and once every train has left.
+ */
 export function findEndOfService(context: LastTrainContext, boardingTime: number): EndOfService | undefined {
   const day = findScheduleDay(context.schedule, boardingTime);
   const lastTrain = findLastTrain(context, boardingTime);
@@ -76,8 +79,7 @@ export function findEndOfService(context: LastTrainContext, boardingTime: number
   const minDepartureTime = Math.max(boardingTime, lastTrain.departureTime + SECOND_MS);
   const laterRide = findEarliestRide(day, getElement(context.legs, 0), minDepartureTime);
   const missedLeg = laterRide && findMissedLeg(context, laterRide.arrivalTime);
-  return {
-    lastDepartureTime: lastTrain.departureTime >= boardingTime ? lastTrain.departureTime : null,
-    missedConnection: missedLeg ? { departureTime: laterRide.departureTime, missedLeg } : null,
-  };
+  const missedConnection = missedLeg ? { departureTime: laterRide.departureTime, missedLeg } : null;
+  if (lastTrain.departureTime >= boardingTime) return { lastDepartureTime: lastTrain.departureTime, missedConnection };
+  return missedConnection ? { lastDepartureTime: null, missedConnection } : undefined;
 }

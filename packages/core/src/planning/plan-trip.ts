@@ -22,6 +22,11 @@ function isNearRequestedTime({ journey }: Route, { kind, time }: TimeConstraint)
   return (kind === 'departAt' ? journey.departureTime - time : time - journey.arrivalTime) <= MAX_HEADWAY_MS;
 }
 
+function buildPlan(routes: Route[], constraint: TimeConstraint): TripPlan {
+  if (routes.length === 0) return { status: 'closed', routes };
+  return { status: routes.some(route => isNearRequestedTime(route, constraint)) ? 'scheduled' : 'noService', routes };
+}
+
 function isClosedAllDay(planner: Planner, request: RouteRequest, day: ScheduleDay): boolean {
   return !findTimetableLegs(planner, request, day, { kind: 'departAt', time: day.startTime });
 }
@@ -37,8 +42,7 @@ function planOnAdjacentDay(
   const adjacentDay = days[days.indexOf(day) + (constraint.kind === 'departAt' ? 1 : -1)];
   if (!adjacentDay) return { status: 'noService', routes: listTypicalRoutes(planner, request) };
 
-  const routes = listScheduledRoutes(planner, request, adjacentDay, constraint);
-  return { status: routes.length > 0 ? 'noService' : 'closed', routes };
+  return buildPlan(listScheduledRoutes(planner, request, adjacentDay, constraint), constraint);
 }
 
 function planWithinConstraint(planner: Planner, request: RouteRequest, constraint: TimeConstraint): TripPlan {
@@ -46,10 +50,7 @@ function planWithinConstraint(planner: Planner, request: RouteRequest, constrain
   if (!day) return { status: 'noTimetable', routes: listTypicalRoutes(planner, request) };
 
   const routes = listScheduledRoutes(planner, request, day, constraint);
-  const timelyRoutes = routes.filter(route => isNearRequestedTime(route, constraint));
-  if (timelyRoutes.length > 0) return { status: 'scheduled', routes: timelyRoutes };
-  if (routes.length > 0) return { status: 'noService', routes };
-  if (isClosedAllDay(planner, request, day)) return { status: 'closed', routes: [] };
+  if (routes.length > 0 || isClosedAllDay(planner, request, day)) return buildPlan(routes, constraint);
   return planOnAdjacentDay(planner, request, day, constraint);
 }
 

@@ -1,5 +1,6 @@
 import type { Network } from '../network/network';
 import type { Schedule, ScheduleDay } from '../timetable/schedule';
+import { memoizeByReference } from './memoize';
 import { buildRaptorIndex, reverseRaptorIndex, type RaptorIndex } from './raptor-index';
 import { buildTrackGraph, type TrackGraph } from './track-graph';
 
@@ -13,17 +14,8 @@ export interface Planner {
 }
 
 /** A day is indexed on first use, since most of the timetable's days are never searched. */
-function memoizeByDay(buildIndex: (day: ScheduleDay) => RaptorIndex): (day: ScheduleDay) => RaptorIndex {
-  const indexesByDay = new Map<ScheduleDay, RaptorIndex>();
-  return day => {
-    const index = indexesByDay.get(day) ?? buildIndex(day);
-    indexesByDay.set(day, index);
-    return index;
-  };
-}
-
 export function createPlanner(network: Network, schedule: Schedule): Planner {
-  const getForwardIndex = memoizeByDay(day => buildRaptorIndex(network, day));
-  const getReverseIndex = memoizeByDay(day => reverseRaptorIndex(getForwardIndex(day)));
+  const getForwardIndex = memoizeByReference((day: ScheduleDay) => buildRaptorIndex(network, day));
+  const getReverseIndex = memoizeByReference((day: ScheduleDay) => reverseRaptorIndex(getForwardIndex(day)));
   return { network, schedule, trackGraph: buildTrackGraph(network), getForwardIndex, getReverseIndex };
 }

@@ -38,7 +38,7 @@ export function buildRaptorIndex(network: Network, day: ScheduleDay): RaptorInde
     return newIndex;
   }
 
-  const patterns = day.tripGroups.map(({ pattern, startSeconds }) => ({
+  const patterns = day.journeyTripGroups.map(({ pattern, startSeconds }) => ({
     lineId: pattern.lineId,
     direction: pattern.direction,
     stops: pattern.stationIds.map((stationId, index) => ({

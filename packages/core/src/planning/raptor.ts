@@ -32,23 +32,22 @@ interface SearchState {
 /** Rides `pattern` from end to end, always on the earliest trip that the previous round lets the rider board. */
 function scanPattern(pattern: RaptorPattern, state: SearchState): void {
   const { destinationIndex, earliestArrivalSeconds, previousLabels, labels } = state;
+  const deadlineSeconds = getElement(earliestArrivalSeconds, destinationIndex);
   let boarding: Boarding | undefined;
   for (const stop of pattern.stops) {
+    const { stationIndex } = stop;
     if (boarding) {
       const arrivalSeconds = boarding.tripStartSeconds + stop.arrivalOffset;
-      if (
-        arrivalSeconds < getElement(earliestArrivalSeconds, stop.stationIndex) &&
-        arrivalSeconds < getElement(earliestArrivalSeconds, destinationIndex)
-      ) {
-        earliestArrivalSeconds[stop.stationIndex] = arrivalSeconds;
-        labels[stop.stationIndex] = {
+      if (arrivalSeconds < deadlineSeconds && arrivalSeconds < getElement(earliestArrivalSeconds, stationIndex)) {
+        earliestArrivalSeconds[stationIndex] = arrivalSeconds;
+        labels[stationIndex] = {
           boardingSeconds: arrivalSeconds + DEFAULT_TRANSFER_SECONDS,
           ride: { pattern, boarding, toStop: stop },
         };
       }
     }
-    const label = previousLabels[stop.stationIndex];
-    if (label) boarding = chooseBoarding(pattern, stop, label, boarding);
+    const label = previousLabels[stationIndex];
+    if (label && label.boardingSeconds < deadlineSeconds) boarding = chooseBoarding(pattern, stop, label, boarding);
   }
 }
 
@@ -66,6 +65,12 @@ function chooseBoarding(
   return tripStartSeconds === undefined ? undefined : { label, stop, tripStartSeconds };
 }
 
+/** Most patterns run only a few trips, at opening, at closing or in the peaks. */
+function hasTripBetween({ stops, startSeconds }: RaptorPattern, fromSeconds: number, toSeconds: number): boolean {
+  const tripIndex = findLowerBound(startSeconds, fromSeconds - getElement(stops, -1).arrivalOffset);
+  return (startSeconds[tripIndex] ?? Infinity) + getElement(stops, 0).departureOffset < toSeconds;
+}
+
 function listLegs({ ride }: Label): Leg[] {
   if (!ride) return [];
   const { pattern, boarding, toStop } = ride;
@@ -80,28 +85,35 @@ function listLegs({ ride }: Label): Leg[] {
   return [...listLegs(boarding.label), leg];
 }
 
+interface SearchWindow {
+  departureSeconds: number;
+  /** The arrival of a journey that is already known, which bounds the search, or `Infinity`. */
+  maxArrivalSeconds: number;
+}
+
 /** Finds the legs of the earliest arrival at `destinationId`, with the fewest transfers among equally early ones. */
 export function findFastestLegs(
   { stationIndexesById, patterns }: RaptorIndex,
   originId: string,
   destinationId: string,
-  departureSeconds: number
+  { departureSeconds, maxArrivalSeconds }: SearchWindow
 ): Leg[] | undefined {
   const originIndex = stationIndexesById.get(originId);
   const destinationIndex = stationIndexesById.get(destinationId);
   if (originIndex === undefined || destinationIndex === undefined) return undefined;
 
-  const earliestArrivalSeconds = new Array<number>(stationIndexesById.size).fill(Infinity);
+  const earliestArrivalSeconds = new Array<number>(stationIndexesById.size).fill(maxArrivalSeconds + 1);
   earliestArrivalSeconds[originIndex] = departureSeconds;
   let labels = new Array<Label | undefined>(stationIndexesById.size);
   labels[originIndex] = { boardingSeconds: departureSeconds, ride: null };
 
+  const runningPatterns = patterns.filter(pattern => hasTripBetween(pattern, departureSeconds, maxArrivalSeconds));
   let destinationLabel: Label | undefined;
   while (labels.some(label => label !== undefined)) {
     const previousLabels = labels;
     labels = new Array<Label | undefined>(stationIndexesById.size);
     const state = { destinationIndex, earliestArrivalSeconds, previousLabels, labels };
-    for (const pattern of patterns) scanPattern(pattern, state);
+    for (const pattern of runningPatterns) scanPattern(pattern, state);
     destinationLabel = labels[destinationIndex] ?? destinationLabel;
   }
   return destinationLabel && listLegs(destinationLabel);

@@ -2,6 +2,7 @@ import { findLowerBound, getElement } from '../collections';
 import type { Leg } from '../schemas/trip';
 import { SECOND_MS } from '../time/instants';
 import type { ScheduleDay, ScheduleTripGroup } from '../timetable/schedule';
+import { memoizeByReference } from './memoize';
 
 /** One leg on one train of the timetable. */
 export interface Ride {
@@ -19,23 +20,33 @@ interface LegService {
   baseArrivalTime: number;
 }
 
+/** For each station code, the trip groups of a day that stop there, each with the index of that stop. */
+const getStopIndexesByStationId = memoizeByReference((day: ScheduleDay) => {
+  const stopIndexesByStationId = new Map<string, Map<ScheduleTripGroup, number>>();
+  for (const group of day.journeyTripGroups) {
+    group.pattern.stationIds.forEach((stationId, stopIndex) => {
+      const stopIndexes = stopIndexesByStationId.get(stationId) ?? new Map<ScheduleTripGroup, number>();
+      stopIndexesByStationId.set(stationId, stopIndexes.set(group, stopIndex));
+    });
+  }
+  return stopIndexesByStationId;
+});
+
 /** Lists the trip groups, of any line, that stop at both ends of `leg` in order. */
 function listLegServices(day: ScheduleDay, leg: Leg): LegService[] {
+  const stopIndexesByStationId = getStopIndexesByStationId(day);
+  const toIndexes = stopIndexesByStationId.get(leg.toStationId);
   const services: LegService[] = [];
-  for (const group of day.tripGroups) {
-    const { direction, stationIds, departureOffsets, arrivalOffsets } = group.pattern;
-    if (direction !== leg.direction) continue;
-    const fromIndex = stationIds.indexOf(leg.fromStationId);
-    if (fromIndex === -1) continue;
-    const toIndex = stationIds.indexOf(leg.toStationId, fromIndex);
-    if (toIndex === -1) continue;
+  stopIndexesByStationId.get(leg.fromStationId)?.forEach((fromIndex, group) => {
+    const toIndex = toIndexes?.get(group);
+    if (toIndex === undefined || toIndex < fromIndex) return;
 
     services.push({
       group,
-      baseDepartureTime: day.startTime + getElement(departureOffsets, fromIndex) * SECOND_MS,
-      baseArrivalTime: day.startTime + getElement(arrivalOffsets, toIndex) * SECOND_MS,
+      baseDepartureTime: day.startTime + getElement(group.pattern.departureOffsets, fromIndex) * SECOND_MS,
+      baseArrivalTime: day.startTime + getElement(group.pattern.arrivalOffsets, toIndex) * SECOND_MS,
     });
-  }
+  });
   return services;
 }
 

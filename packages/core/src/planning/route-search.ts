@@ -13,46 +13,57 @@ import { listTrackPaths } from './track-graph';
 import { getTransferSeconds } from './transfer-time';
 
 /** Half of a typical 8-minute headway, assumed at each transfer when there is no timetable. */
-const TYPICAL_WAIT_MINUTES = 4;
+const TYPICAL_WAIT_SECONDS = 240;
 
-/** Lists the legs of one route for each way through the network, whether or not trains run on it. */
-function listNetworkLegs({ network, trackGraph }: Planner, request: RouteRequest): Leg[][] {
-  const { originId, destinationId, avoidedOutages = [] } = request;
-  const avoidedIds = new Set(avoidedOutages.flatMap(outage => listGroupStationIds(network, outage.stationId)));
-  return listTrackPaths(trackGraph, originId, destinationId).map(path => splitPathIntoLegs(path, avoidedIds));
+function getAvoidedIds({ network }: Planner, { avoidedOutages = [] }: RouteRequest): Set<string> {
+  return new Set(avoidedOutages.flatMap(outage => listGroupStationIds(network, outage.stationId)));
 }
 
-/** Finds the best legs in the timetable of `day`, which has short turns and diversions that the network lacks. */
+/** Lists the legs of one route for each way through the network, whether or not trains run on it. */
+function listNetworkLegs({ trackGraph }: Planner, request: RouteRequest, avoidedIds: ReadonlySet<string>): Leg[][] {
+  return listTrackPaths(trackGraph, request.originId, request.destinationId).map(path =>
+    splitPathIntoLegs(path, avoidedIds)
+  );
+}
+
+/**
+ * Finds the best legs in the timetable of `day`, which has short turns and diversions that the network lacks.
+ * Undefined if no journey costs `maxCostMinutes` or less.
+ */
 export function findTimetableLegs(
   planner: Planner,
   { originId, destinationId }: RouteRequest,
   day: ScheduleDay,
-  { kind, time }: TimeConstraint
+  { kind, time }: TimeConstraint,
+  maxCostMinutes = Infinity
 ): Leg[] | undefined {
   const seconds = (time - day.startTime) / SECOND_MS;
-  if (kind === 'departAt') return findFastestLegs(planner.getForwardIndex(day), originId, destinationId, seconds);
+  const departureSeconds = kind === 'departAt' ? seconds : -seconds;
+  const window = { departureSeconds, maxArrivalSeconds: Math.round(departureSeconds + maxCostMinutes * 60) };
+  if (kind === 'departAt') return findFastestLegs(planner.getForwardIndex(day), originId, destinationId, window);
 
-  const reversedLegs = findFastestLegs(planner.getReverseIndex(day), destinationId, originId, -seconds);
+  const reversedLegs = findFastestLegs(planner.getReverseIndex(day), destinationId, originId, window);
   return reversedLegs && reverseLegs(reversedLegs);
 }
 
 function estimateMinutes(schedule: Schedule, legs: Leg[], isStepFree: boolean): number {
-  let minutes = 0;
+  let seconds = 0;
   legs.forEach((leg, index) => {
-    minutes += leg.scheduledMinutes;
+    seconds += Math.round(leg.scheduledMinutes * 60);
     const nextLeg = legs[index + 1];
-    if (nextLeg) minutes += getTransferSeconds(schedule, leg, nextLeg, isStepFree) / 60 + TYPICAL_WAIT_MINUTES;
+    if (nextLeg) seconds += getTransferSeconds(schedule, leg, nextLeg, isStepFree) + TYPICAL_WAIT_SECONDS;
   });
-  return minutes;
+  return seconds / 60;
 }
 
 /** Lists the best routes by their typical duration, without reference to any day's trains. */
 export function listTypicalRoutes(planner: Planner, request: RouteRequest): Route[] {
-  const candidates = listNetworkLegs(planner, request).map(legs => {
+  const avoidedIds = getAvoidedIds(planner, request);
+  const candidates = listNetworkLegs(planner, request, avoidedIds).map(legs => {
     const costMinutes = estimateMinutes(planner.schedule, legs, request.isStepFree ?? false);
     return { route: { legs, totalMinutes: Math.round(costMinutes), journey: null }, costMinutes };
   });
-  return selectRoutes(planner.network, candidates, request.avoidedOutages);
+  return selectRoutes(planner.network, candidates, avoidedIds);
 }
 
 function buildScheduledCandidate(legs: Leg[], journey: Journey, { kind, time }: TimeConstraint): RouteCandidate {
@@ -68,15 +79,20 @@ export function listScheduledRoutes(
   day: ScheduleDay,
   constraint: TimeConstraint
 ): Route[] {
-  const timetableLegs = findTimetableLegs(planner, request, day, constraint);
-  if (!timetableLegs) return [];
-
   const context = { schedule: planner.schedule, day, isStepFree: request.isStepFree ?? false };
   const findJourney = constraint.kind === 'departAt' ? findEarliestJourney : findLatestJourney;
-  // The network's legs come first and so win ties: their transfer stations suit any day, as a favorite's must.
-  const candidates = [...listNetworkLegs(planner, request), timetableLegs].flatMap(legs => {
+  const candidates: RouteCandidate[] = [];
+
+  function addCandidate(legs: Leg[]): void {
     const journey = findJourney(context, legs, constraint.time);
-    return journey ? buildScheduledCandidate(legs, journey, constraint) : [];
-  });
-  return selectRoutes(planner.network, candidates, request.avoidedOutages);
+    if (journey) candidates.push(buildScheduledCandidate(legs, journey, constraint));
+  }
+
+  // The network's legs come first and so win ties: their transfer stations suit any day, as a favorite's must.
+  const avoidedIds = getAvoidedIds(planner, request);
+  listNetworkLegs(planner, request, avoidedIds).forEach(addCandidate);
+  const minCostMinutes = Math.min(...candidates.map(candidate => candidate.costMinutes));
+  const timetableLegs = findTimetableLegs(planner, request, day, constraint, minCostMinutes);
+  if (timetableLegs) addCandidate(timetableLegs);
+  return selectRoutes(planner.network, candidates, avoidedIds);
 }

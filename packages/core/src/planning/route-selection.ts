@@ -1,13 +1,20 @@
 import { listRouteStationIds } from '../network/line-path';
 import type { Network } from '../network/network';
-import { listOutageWarnings } from '../outages/route-outages';
-import type { Outage } from '../schemas/incidents';
 import type { Route } from './route';
 
 const MAX_ROUTE_COUNT = 3;
 
+/** What a transfer must save to rank first: riders do not give up a seat and risk a connection for a minute or two. */
+const TRANSFER_PENALTY_MINUTES = 3;
+
 /** About one off-peak headway: a route that is slower by more does not win even if the faster train is missed. */
 const MAX_DETOUR_MINUTES = 12;
+
+/** The most that a route may cost over another to save a transfer or avoid an outage. */
+const MAX_EXTRA_MINUTES = 60;
+
+/** A route with more than this multiple of another's time on trains sets out away from the destination. */
+const MAX_RIDE_TIME_RATIO = 1.5;
 
 export interface RouteCandidate {
   route: Route;
@@ -15,57 +22,83 @@ export interface RouteCandidate {
   costMinutes: number;
 }
 
-/** The counts are of stations with an avoided outage. Those at the ends are the same for every route. */
 interface RankedCandidate extends RouteCandidate {
-  transferOutageCount: number;
-  passedOutageCount: number;
+  transferCount: number;
+  rideMinutes: number;
+  avoidedTransferCount: number;
 }
 
-function rankCandidate(network: Network, { route, costMinutes }: RouteCandidate, outages: Outage[]): RankedCandidate {
-  const warnings = outages.length > 0 ? listOutageWarnings(network, route.legs, outages) : [];
+function rankCandidate({ route, costMinutes }: RouteCandidate, avoidedIds: ReadonlySet<string>): RankedCandidate {
+  const { legs } = route;
   return {
     route,
     costMinutes,
-    transferOutageCount: warnings.filter(warning => warning.role === 'transfer').length,
-    passedOutageCount: warnings.filter(warning => warning.role === 'passed').length,
+    transferCount: legs.length - 1,
+    rideMinutes: legs.reduce((total, leg) => total + leg.scheduledMinutes, 0),
+    avoidedTransferCount: legs.slice(1).filter(leg => avoidedIds.has(leg.fromStationId)).length,
   };
-}
-
-function compareCandidates(first: RankedCandidate, second: RankedCandidate): number {
-  return (
-    first.transferOutageCount - second.transferOutageCount ||
-    first.passedOutageCount - second.passedOutageCount ||
-    first.costMinutes - second.costMinutes ||
-    first.route.legs.length - second.route.legs.length
-  );
 }
 
 /** Returns whether `other` makes `candidate` a pointless extra transfer or a pointless detour. */
 function isDominatedBy(candidate: RankedCandidate, other: RankedCandidate): boolean {
-  if (candidate.transferOutageCount < other.transferOutageCount) return false;
-
-  const extraTransferCount = candidate.route.legs.length - other.route.legs.length;
   const extraMinutes = candidate.costMinutes - other.costMinutes;
-  if (extraTransferCount > 0) return extraMinutes >= 0;
-  return extraTransferCount === 0 && extraMinutes > MAX_DETOUR_MINUTES;
+  if (extraMinutes > MAX_EXTRA_MINUTES) return true;
+  if (candidate.avoidedTransferCount < other.avoidedTransferCount) return false;
+  if (candidate.transferCount < other.transferCount) return false;
+
+  const hasExtraTransfer = candidate.transferCount > other.transferCount;
+  const isCircuitous = candidate.rideMinutes > other.rideMinutes * MAX_RIDE_TIME_RATIO;
+  return hasExtraTransfer || isCircuitous ? extraMinutes >= 0 : extraMinutes > MAX_DETOUR_MINUTES;
 }
 
-/** Routes that differ only in line, or in where along shared track the rider changes, are the same route. */
-function isSameRoute(network: Network, first: Route, second: Route): boolean {
+interface TracedCandidate extends RankedCandidate {
+  /** Equal for routes that differ only in line, or in where along shared track the rider changes. */
+  trackKey: string;
+  /** Includes the two ends, which are the same for every route. */
+  avoidedStationCount: number;
+}
+
+function traceCandidate(
+  network: Network,
+  candidate: RankedCandidate,
+  avoidedIds: ReadonlySet<string>
+): TracedCandidate {
+  const stationIds = listRouteStationIds(network, candidate.route.legs);
+  return {
+    ...candidate,
+    trackKey: `${candidate.transferCount} ${stationIds.join()}`,
+    avoidedStationCount: stationIds.filter(stationId => avoidedIds.has(stationId)).length,
+  };
+}
+
+function getPenalizedMinutes({ costMinutes, transferCount }: RankedCandidate): number {
+  return costMinutes + transferCount * TRANSFER_PENALTY_MINUTES;
+}
+
+function compareCandidates(first: TracedCandidate, second: TracedCandidate): number {
   return (
-    first.legs.length === second.legs.length &&
-    listRouteStationIds(network, first.legs).join() === listRouteStationIds(network, second.legs).join()
+    first.avoidedTransferCount - second.avoidedTransferCount ||
+    first.avoidedStationCount - second.avoidedStationCount ||
+    getPenalizedMinutes(first) - getPenalizedMinutes(second) ||
+    first.transferCount - second.transferCount
   );
 }
 
-/** Selects the distinct, sensible routes among `candidates`, best first. Equally good ones keep their order. */
-export function selectRoutes(network: Network, candidates: RouteCandidate[], avoidedOutages: Outage[] = []): Route[] {
-  const rankedCandidates = candidates.map(candidate => rankCandidate(network, candidate, avoidedOutages));
-  const routes = rankedCandidates
+/**
+ * Selects the distinct, sensible routes among `candidates`, best first. Equally good ones keep their order, and the
+ * fastest is included however it ranks. `avoidedIds` are the station codes with an outage that the rider avoids.
+ */
+export function selectRoutes(network: Network, candidates: RouteCandidate[], avoidedIds: ReadonlySet<string>): Route[] {
+  const rankedCandidates = candidates.map(candidate => rankCandidate(candidate, avoidedIds));
+  const distinctCandidates = rankedCandidates
     .filter(candidate => !rankedCandidates.some(other => isDominatedBy(candidate, other)))
+    .map(candidate => traceCandidate(network, candidate, avoidedIds))
     .sort(compareCandidates)
-    .map(candidate => candidate.route);
-  return routes
-    .filter((route, index) => !routes.slice(0, index).some(betterRoute => isSameRoute(network, route, betterRoute)))
-    .slice(0, MAX_ROUTE_COUNT);
+    .filter(({ trackKey }, index, others) => others.findIndex(other => other.trackKey === trackKey) === index);
+
+  const minCostMinutes = Math.min(...distinctCandidates.map(candidate => candidate.costMinutes));
+  const fastest = distinctCandidates.find(candidate => candidate.costMinutes === minCostMinutes);
+  const selectedCandidates = distinctCandidates.slice(0, MAX_ROUTE_COUNT);
+  if (fastest && !selectedCandidates.includes(fastest)) selectedCandidates[MAX_ROUTE_COUNT - 1] = fastest;
+  return selectedCandidates.map(candidate => candidate.route);
 }

@@ -62,17 +62,21 @@ export function listTrackPaths(graph: TrackGraph, originId: string, destinationI
   const paths: TrackSegment[][] = [];
   const path: TrackSegment[] = [];
   const visitedNodes = new Set<TrackNode>();
+  const deadEndNodes = new Set<TrackNode>();
 
-  function visitNode(node: TrackNode): void {
+  function visitNode(node: TrackNode, previousNode?: TrackNode): void {
     visitedNodes.add(node);
     for (const segment of node.segments) {
       if (visitedNodes.has(segment.toNode)) continue;
       path.push(segment);
       if (segment.toNode === destination) paths.push([...path]);
-      else visitNode(segment.toNode);
+      else visitNode(segment.toNode, node);
       path.pop();
     }
-    visitedNodes.delete(node);
+    // A dead end stays visited, so that the track to each terminal is searched once and not once for every path.
+    if (node.segments.every(({ toNode }) => toNode === previousNode || deadEndNodes.has(toNode)))
+      deadEndNodes.add(node);
+    else visitedNodes.delete(node);
   }
 
   if (origin) visitNode(origin);

@@ -14,6 +14,8 @@ export interface ScheduleDay {
   /** Midnight, or the last train's arrival if that is later. */
   endTime: number;
   tripGroups: ScheduleTripGroup[];
+  /** The trips that a journey begun on this day can use: its own and, if trains run all night, the next day's. */
+  journeyTripGroups: ScheduleTripGroup[];
 }
 
 /** A `Timetable` with its references resolved: the form that every rule works on. */
@@ -37,7 +39,26 @@ export function buildSchedule({ patterns, services, serviceDays, transfers }: Ti
     const tripGroups = serviceIds.flatMap(serviceId => tripGroupsByServiceId.get(serviceId) ?? []);
     return { date, startTime, endTime: startTime + Math.max(DAY_MS, ...tripGroups.map(getLastArrivalMs)), tripGroups };
   });
-  return { days, transfers };
+  return {
+    days: days.map((day, index) => ({ ...day, journeyTripGroups: listJourneyTripGroups(day, days[index + 1]) })),
+    transfers,
+  };
+}
+
+type DayTrips = Omit<ScheduleDay, 'journeyTripGroups'>;
+
+function listJourneyTripGroups(day: DayTrips, nextDay: DayTrips | undefined): ScheduleTripGroup[] {
+  const runsAllNight = nextDay?.tripGroups.some(
+    ({ startSeconds: [firstSeconds = Infinity] }) => nextDay.startTime + firstSeconds * SECOND_MS <= day.endTime
+  );
+  if (!nextDay || !runsAllNight) return day.tripGroups;
+
+  const daySeconds = (nextDay.startTime - day.startTime) / SECOND_MS;
+  const nextDayGroups = nextDay.tripGroups.map(group => ({
+    ...group,
+    startSeconds: group.startSeconds.map(seconds => seconds + daySeconds),
+  }));
+  return [...day.tripGroups, ...nextDayGroups];
 }
 
 function getLastArrivalMs({ startSeconds, pattern }: ScheduleTripGroup): number {
