@@ -1,7 +1,8 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { ICON_SIZES } from '@/constants/theme';
+import { ICON_SIZES, TYPE_SCALE } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { AlertsScreen } from '@/screens/AlertsScreen';
 import { HeatMapsScreen } from '@/screens/HeatMapsScreen';
@@ -10,6 +11,8 @@ import { StationsScreen } from '@/screens/StationsScreen';
 import type { TabParamList } from './routes';
 
 const Tab = createBottomTabNavigator<TabParamList>();
+
+const TAB_BAR_HEIGHT = 56;
 
 const TABS: Record<keyof TabParamList, { title: string; icon: IconName; focusedIcon: IconName }> = {
   Home: { title: 'Home', icon: 'home-outline', focusedIcon: 'home' },
@@ -35,12 +38,17 @@ function getTabOptions(name: keyof TabParamList): BottomTabNavigationOptions {
 
 export function TabNavigator(): ReactElement {
   const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
   return (
     <Tab.Navigator
       screenOptions={({ route }) => ({
         ...getTabOptions(route.name),
         headerShown: false,
         tabBarInactiveTintColor: colors.textSubtle,
+        // The bar's height is fixed, so a scaled label would be clipped.
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: TYPE_SCALE.captionStrong,
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       })}
     >
       <Tab.Screen name="Home" component={HomeScreen} />

@@ -10,14 +10,13 @@ import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { SPACING } from '@/constants/theme';
-import { useDependencies } from '@/hooks/useDependencies';
-import { useStaticQuery } from '@/hooks/useStaticData';
+import { useOptionalNetwork } from '@/hooks/useStaticData';
 import { useSettings } from '@/hooks/useStores';
 import type { StackScreenProps } from '@/navigation/routes';
 
 export function PlanTripScreen({ navigation, route }: StackScreenProps<'PlanTrip'>): ReactElement {
   const { originId, destinationId } = route.params ?? {};
-  const network = useStaticQuery(useDependencies().queries.network).data;
+  const network = useOptionalNetwork();
   const { stepFreeOn } = useSettings().settings;
   const [timeConstraint, setTimeConstraint] = useState<TimeConstraint>();
   const [avoidOutages, setAvoidOutages] = useState(stepFreeOn);

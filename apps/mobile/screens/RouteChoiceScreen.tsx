@@ -41,14 +41,17 @@ function RouteChoiceContent({ navigation, route: { params: query } }: StackScree
 
   function handleStartTracking(route: Route): void {
     // A rider who leaves now takes the next live train, whatever the timetable says.
-    const departureTime = query.timeConstraint && route.journey?.departureTime;
-    startTracking(createTrip(route), departureTime === undefined ? undefined : { departureTime });
+    const journey = query.timeConstraint || choice.status === 'noService' ? route.journey : null;
+    startTracking(
+      createTrip(route),
+      journey ? { kind: 'planned', departureTime: journey.departureTime } : { kind: 'next' }
+    );
   }
 
   return (
     <StackScreen
-      overline={`From ${getStationName(network, query.originId)}`}
-      title={`To ${getStationName(network, query.destinationId)}`}
+      overline={`${getStationName(network, query.originId)} → ${getStationName(network, query.destinationId)}`}
+      title="Choose a route"
     >
       <ScreenScrollView contentContainerStyle={styles.content}>
         <QuerySummary query={query} isStepFree={isStepFree} outageStatus={outageStatus} currentTime={currentTime} />

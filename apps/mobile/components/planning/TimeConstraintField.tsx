@@ -1,9 +1,10 @@
 import { findScheduleDay, getElement, HOUR_MS, MINUTE_MS, type TimeConstraint } from '@pylon/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { DateTimeRow } from '@/components/app/DateTimeRow';
 import { AppText } from '@/components/ui/AppText';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SPACING } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/useClock';
 import { useSchedule } from '@/hooks/useStaticData';
 
@@ -40,7 +41,7 @@ export function TimeConstraintField({ value, onChange }: TimeConstraintFieldProp
   const maxTime = getElement(schedule.days, -1).endTime;
   const time = value?.time ?? Math.min(roundDown(currentTime + HOUR_MS, DEFAULT_TIME_STEP_MS), maxTime);
   return (
-    <View>
+    <View style={styles.field}>
       <SegmentedControl
         accessibilityLabel="When"
         options={MODE_OPTIONS}
@@ -60,3 +61,7 @@ export function TimeConstraintField({ value, onChange }: TimeConstraintFieldProp
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { gap: SPACING.sm },
+});

@@ -20,9 +20,7 @@ export function EndOfServiceNotice({
   network,
   endOfService: { lastDepartureTime, missedConnection },
   departureTime,
-}: EndOfServiceNoticeProps): ReactElement | null {
-  if (lastDepartureTime === null && missedConnection === null) return null;
-
+}: EndOfServiceNoticeProps): ReactElement {
   const message = missedConnection
     ? `The ${formatClockTime(missedConnection.departureTime)} train misses the last connection at ` +
       `${getStationName(network, missedConnection.missedLeg.fromStationId)}.`

@@ -9,6 +9,7 @@ import { formatSpokenRoute } from './format-route';
 import { RouteLegs } from './RouteLegs';
 import { RouteOutages } from './RouteOutages';
 import { RouteSummary } from './RouteSummary';
+import { RouteTimeline } from './RouteTimeline';
 
 interface RouteCardProps {
   network: Network;
@@ -40,7 +41,11 @@ export function RouteCard({
         style={styles.route}
       >
         <RouteSummary route={option} currentTime={currentTime} />
-        <RouteLegs network={network} route={option} />
+        {isSelected ? (
+          <RouteTimeline network={network} route={option} />
+        ) : (
+          <RouteLegs network={network} route={option} />
+        )}
       </AppPressable>
       {endOfService && (
         <EndOfServiceNotice network={network} endOfService={endOfService} departureTime={journey?.departureTime} />

@@ -1,120 +1,37 @@
-import { findLine, getStationName, MINUTE_MS, type Leg, type Network, type Ride, type Route } from '@pylon/core';
-import { Fragment, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { getStationName, type Network, type Route } from '@pylon/core';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { LineBadge } from '@/components/ui/LineBadge';
-import { RADII, SPACING } from '@/constants/theme';
-import { createThemedStyles, useThemedStyles } from '@/hooks/useThemedStyles';
-import { formatLineNames } from '@/utils/format-lines';
+import { SPACING } from '@/constants/theme';
 import { formatCount } from '@/utils/format-text';
-import { formatClockTime, formatMinutes } from '@/utils/format-time';
-import { describeLegTrains } from './format-route';
-
-const MARKER_DIAMETER = 12;
-const TRACK_WIDTH = 4;
-
-interface StopLineProps {
-  name: string;
-  time: number | undefined;
-}
-
-function StopLine({ name, time }: StopLineProps): ReactElement {
-  const styles = useThemedStyles(themedStyles);
-  return (
-    <View style={styles.stop}>
-      <View style={styles.marker} />
-      <AppText variant="option" style={styles.stopName}>
-        {name}
-      </AppText>
-      {time !== undefined && (
-        <AppText variant="metadata" color="textMuted">
-          {formatClockTime(time)}
-        </AppText>
-      )}
-    </View>
-  );
-}
-
-interface LegDetailsProps {
-  network: Network;
-  leg: Leg;
-  ride: Ride | undefined;
-  /** Undefined on the first leg. */
-  transferText: string | undefined;
-}
-
-function LegDetails({ network, leg, ride, transferText }: LegDetailsProps): ReactElement {
-  const styles = useThemedStyles(themedStyles);
-  const { lineId, headsign, otherLineIds } = describeLegTrains(network, leg, ride);
-  const minutes = ride ? (ride.arrivalTime - ride.departureTime) / MINUTE_MS : leg.scheduledMinutes;
-  const details = [formatCount(leg.stopCount, 'stop'), formatMinutes(minutes)];
-  if (otherLineIds.length > 0) details.push(`also ${formatLineNames(network, otherLineIds)}`);
-  return (
-    <View style={styles.leg}>
-      <View style={[styles.track, { backgroundColor: findLine(network, lineId)?.color }]} />
-      <View style={styles.legContent}>
-        {transferText !== undefined && (
-          <AppText variant="metadata" color="textMuted" style={styles.transfer}>
-            {transferText}
-          </AppText>
-        )}
-        <View style={styles.train}>
-          <LineBadge network={network} lineId={lineId} />
-          <AppText variant="metadata">{headsign}</AppText>
-        </View>
-        <AppText variant="metadata" color="textMuted">
-          {details.join(' · ')}
-        </AppText>
-      </View>
-    </View>
-  );
-}
-
-function formatTransfer(previousRide: Ride | undefined, ride: Ride | undefined): string {
-  if (!previousRide || !ride) return 'Transfer here';
-  return `${formatMinutes((ride.departureTime - previousRide.arrivalTime) / MINUTE_MS)} to transfer`;
-}
 
 interface RouteLegsProps {
   network: Network;
   route: Route;
 }
 
-/** The stations where the rider boards and alights, joined by the train to take between them. */
+/** One line for each leg, so that several routes can be compared on one screen. */
 export function RouteLegs({ network, route: { legs, journey } }: RouteLegsProps): ReactElement {
   return (
-    <View>
-      {legs.map((leg, index) => {
-        const ride = journey?.rides[index];
-        const transferText = index > 0 ? formatTransfer(journey?.rides[index - 1], ride) : undefined;
-        return (
-          <Fragment key={leg.fromStationId}>
-            <StopLine name={getStationName(network, leg.fromStationId)} time={ride?.departureTime} />
-            <LegDetails network={network} leg={leg} ride={ride} transferText={transferText} />
-            {index === legs.length - 1 && (
-              <StopLine name={getStationName(network, leg.toStationId)} time={ride?.arrivalTime} />
-            )}
-          </Fragment>
-        );
-      })}
+    <View style={styles.list}>
+      {legs.map((leg, index) => (
+        <View key={leg.fromStationId} style={styles.leg}>
+          <LineBadge network={network} lineId={journey?.rides[index]?.lineId ?? leg.lineId} />
+          <AppText variant="stopName" style={styles.name}>
+            {`to ${getStationName(network, leg.toStationId)}`}
+          </AppText>
+          <AppText variant="metadata" color="textMuted">
+            {formatCount(leg.stopCount, 'stop')}
+          </AppText>
+        </View>
+      ))}
     </View>
   );
 }
 
-const themedStyles = createThemedStyles(({ colors }) => ({
-  stop: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  marker: {
-    width: MARKER_DIAMETER,
-    height: MARKER_DIAMETER,
-    borderRadius: RADII.full,
-    borderWidth: 2,
-    borderColor: colors.textDefault,
-  },
-  stopName: { flex: 1 },
-  leg: { flexDirection: 'row', gap: SPACING.md },
-  track: { width: TRACK_WIDTH, marginHorizontal: (MARKER_DIAMETER - TRACK_WIDTH) / 2, borderRadius: RADII.full },
-  legContent: { flex: 1, gap: SPACING.xs, paddingVertical: SPACING.sm },
-  // Belongs to the station name above it.
-  transfer: { marginTop: -SPACING.sm, marginBottom: SPACING.xs },
-  train: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-}));
+const styles = StyleSheet.create({
+  list: { gap: SPACING.sm },
+  leg: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  name: { flex: 1 },
+});

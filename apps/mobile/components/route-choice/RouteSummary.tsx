@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Countdown } from '@/components/ui/Countdown';
 import { StatusPill } from '@/components/ui/StatusPill';
 import { SPACING } from '@/constants/theme';
-import { formatClockTime, formatDayAndTime } from '@/utils/format-time';
+import { formatClockTime, formatDay } from '@/utils/format-time';
 import { formatTransferCount } from './format-route';
 
 interface RouteSummaryProps {
@@ -15,16 +15,22 @@ interface RouteSummaryProps {
 
 export function RouteSummary({ route, currentTime }: RouteSummaryProps): ReactElement {
   const { legs, totalMinutes, journey } = route;
+  const departureDay = formatDay(journey?.departureTime ?? currentTime, currentTime);
   return (
     <View style={styles.row}>
       <Countdown minutes={totalMinutes} />
       <View style={styles.content}>
-        <AppText variant="rowTitle">
+        <AppText variant="bodyStrong">
           {journey
-            ? `${formatDayAndTime(journey.departureTime, currentTime)} – ${formatClockTime(journey.arrivalTime)}`
+            ? `${formatClockTime(journey.departureTime)} – ${formatClockTime(journey.arrivalTime)}`
             : 'Typical time'}
         </AppText>
-        <StatusPill label={formatTransferCount(route)} tone={legs.length === 1 ? 'positive' : 'neutral'} />
+        <View style={styles.pills}>
+          <StatusPill label={formatTransferCount(route)} tone={legs.length === 1 ? 'positive' : 'neutral'} />
+          {departureDay !== formatDay(currentTime, currentTime) && (
+            <StatusPill icon="calendar-outline" label={departureDay} />
+          )}
+        </View>
       </View>
     </View>
   );
@@ -33,4 +39,5 @@ export function RouteSummary({ route, currentTime }: RouteSummaryProps): ReactEl
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   content: { flex: 1, gap: SPACING.xs },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
 });

@@ -5,12 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { OutageStatusNotice } from '@/components/stations/OutageStatusNotice';
 import { StationRow } from '@/components/stations/StationRow';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { LinePicker } from '@/components/ui/LinePicker';
 import { SearchField } from '@/components/ui/SearchField';
 import { SCREEN_GUTTER, SPACING } from '@/constants/theme';
 import { useRelevantOutages } from '@/hooks/useRelevantOutages';
 import { useNetwork } from '@/hooks/useStaticData';
 import { LineHeader } from './LineHeader';
-import { LineShortcuts } from './LineShortcuts';
 import { listItemsByLine, listMatchItems, type StationListItem } from './station-list-items';
 
 interface StationSearchProps {
@@ -25,20 +25,23 @@ export function StationSearch({ isGroupedByLine = false, autoFocus, onSelect }: 
   const network = useNetwork();
   const { data: outages = [], status: outageStatus } = useRelevantOutages();
   const [queryText, setQueryText] = useState('');
+  const [lineId, setLineId] = useState<string>();
   const listRef = useRef<FlashListRef<StationListItem>>(null);
   const searchIndex = useMemo(() => buildStationSearchIndex(network), [network]);
 
   const hasLineHeaders = isGroupedByLine && queryText.trim() === '';
-  const items = hasLineHeaders ? listItemsByLine(network) : listMatchItems(searchStations(searchIndex, queryText));
+  const items = hasLineHeaders
+    ? listItemsByLine(network, lineId)
+    : listMatchItems(searchStations(searchIndex, queryText));
 
   function handleChangeText(text: string): void {
     setQueryText(text);
     listRef.current?.scrollToTop();
   }
 
-  function scrollToLine(lineId: string): void {
-    const index = items.findIndex(item => item.kind === 'line' && item.lineId === lineId);
-    void listRef.current?.scrollToIndex({ index });
+  function toggleLine(pressedLineId: string): void {
+    setLineId(pressedLineId === lineId ? undefined : pressedLineId);
+    listRef.current?.scrollToTop();
   }
 
   function renderItem({ item }: { item: StationListItem }): ReactElement {
@@ -61,7 +64,7 @@ export function StationSearch({ isGroupedByLine = false, autoFocus, onSelect }: 
       <View style={styles.controls}>
         <SearchField label="Search stations" value={queryText} onChangeText={handleChangeText} autoFocus={autoFocus} />
         <OutageStatusNotice status={outageStatus} />
-        {hasLineHeaders && <LineShortcuts network={network} onSelect={scrollToLine} />}
+        {hasLineHeaders && <LinePicker network={network} lineId={lineId} onChange={toggleLine} />}
       </View>
       <FlashList
         ref={listRef}

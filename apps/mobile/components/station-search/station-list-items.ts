@@ -4,9 +4,10 @@ export type StationListItem = { key: string } & (
   { kind: 'line'; lineId: string } | ({ kind: 'station' } & StationMatch)
 );
 
-/** Lists each line followed by its stations, so that a station appears under every line that serves it. */
-export function listItemsByLine(network: Network): StationListItem[] {
-  return network.lines.flatMap((line): StationListItem[] => [
+/** Lists the line `lineId`, or by default every line, followed by its stations. */
+export function listItemsByLine(network: Network, lineId?: string): StationListItem[] {
+  const lines = network.lines.filter(line => lineId === undefined || line.id === lineId);
+  return lines.flatMap((line): StationListItem[] => [
     { kind: 'line', key: line.id, lineId: line.id },
     ...listLineStationGroups(network, line).map((group): StationListItem => ({
       kind: 'station',
