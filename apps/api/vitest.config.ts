@@ -7,6 +7,8 @@ export default defineConfig({
   test: {
     include: ['__tests__/**/*.test.ts'],
     globalSetup: 'test/check-database.ts',
+    // No test mocks a module, so the files of a worker can share the imports, which take a second to load.
+    isolate: false,
     testTimeout: TIMEOUT_MS,
     hookTimeout: TIMEOUT_MS,
     expect: { poll: { interval: 20, timeout: TIMEOUT_MS / 2 } },

@@ -22,7 +22,7 @@ interface FeedSchedule {
 export type PollSchedule = Record<FeedName, FeedSchedule>;
 
 /**
- * At most 24,482 requests a day, so that WMATA's quota of 50,000 holds even if a network partition leaves two pollers.
+ * 24,482 requests a day: under half of WMATA's quota of 50,000, because a network partition can leave two pollers.
  * Each feed has one request in flight at most, so no second has more than 6 of the 10 requests allowed.
  */
 export const POLL_SCHEDULE: PollSchedule = {

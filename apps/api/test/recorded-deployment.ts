@@ -23,7 +23,7 @@ export async function startRecordedDeployment() {
     server,
     pollTimes,
     /** Sets the clock to one of `pollTimes`, and resolves once the server has processed that poll. */
-    async stepToPoll(pollTime: number) {
+    stepToPoll: async (pollTime: number) => {
       deployment.setTime(pollTime);
       await waitUntilObserved(`${server.url}/trains`, pollTime);
     },
