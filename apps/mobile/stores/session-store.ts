@@ -6,8 +6,8 @@ import type { KeyValueStorage } from '@/services/storage/key-value-storage';
 /** Screens read this store. Only the tracker writes to it. */
 export interface SessionStoreState {
   session: TrackingSession | null;
-  /** The rider's action that is waiting for the server. */
-  pendingAction: 'start' | 'correction' | null;
+  /** The rider's action that is waiting for the server. During a 'start', `session` is still the previous one. */
+  pendingAction: 'start' | 'update' | null;
   /** Why a request of the latest update failed, or `null` if all succeeded. */
   requestError: Error | null;
   loadSession: () => Promise<void>;

@@ -38,7 +38,7 @@ export function hasArrivalEstimate({ legs, currentLegIndex, lastTrainWarning }: 
 export function formatRemainder(minutes: number | null, stopCount: number): string {
   const stops = formatCount(stopCount, 'stop');
   if (minutes === null) return stops;
-  return `${minutes === 0 ? 'Under 1 min' : formatMinutes(minutes)} left · ${stops}`;
+  return minutes === 0 ? `Due now · ${stops}` : `${formatMinutes(minutes)} left · ${stops}`;
 }
 
 export function formatSpokenRemainder(minutes: number | null, stopCount: number): string {

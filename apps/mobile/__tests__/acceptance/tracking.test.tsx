@@ -5,7 +5,7 @@ import { buildFavorite, buildPrediction, buildTrainPosition } from '@/test/stub-
 async function trackFavoriteTrain(trainLabel: RegExp) {
   await pressButton(/^Commute/);
   await pressButton(trainLabel);
-  await screen.findByLabelText('Stop tracking');
+  await screen.findByRole('button', { name: 'I missed this train', disabled: false });
 }
 
 test('check 6: one stop before the destination, a single "Time to get off" notification is sent', async () => {
@@ -49,5 +49,5 @@ test('check 7: a transfer wait of 3 minutes reads "Wait 3 min – hurry"', async
 
   await trackFavoriteTrain(/^Orange Line to New Carrollton/);
 
-  expect(screen.getByText('Wait 3 min – hurry')).toBeOnTheScreen();
+  expect(await screen.findByText('Wait 3 min – hurry')).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { OutageStatusNotice } from '@/components/stations/OutageStatusNotice';
 import { useRelevantOutages } from '@/hooks/useRelevantOutages';
+import { useSettings } from '@/hooks/useStores';
 import { hasArrivalEstimate } from '@/utils/format-progress';
 import { ConnectionCard } from './ConnectionCard';
 import { LegHeader } from './LegHeader';
@@ -15,6 +16,7 @@ interface LegListProps {
 
 export function LegList({ progress, onCorrect }: LegListProps): ReactElement {
   const outages = useRelevantOutages();
+  const { stepFreeOn } = useSettings().settings;
   return (
     <>
       <View>
@@ -36,7 +38,7 @@ export function LegList({ progress, onCorrect }: LegListProps): ReactElement {
           );
         })}
       </View>
-      <OutageStatusNotice status={outages.status} />
+      {(stepFreeOn || !outages.data) && <OutageStatusNotice status={outages.status} />}
     </>
   );
 }

@@ -16,7 +16,7 @@ interface NextStepProps {
   progress: TripProgress;
 }
 
-/** `leg` is the one that the rider boards next, or the final one. */
+/** `leg` is the one that the rider is on or, if `text` names a train, about to board. */
 function describeNextStep(network: Network, progress: TripProgress): { leg: LegProgress; text: string } {
   const leg = getElement(progress.legs, progress.currentLegIndex);
   if (progress.phase !== 'onboard') return { leg, text: formatLegTrainName(network, leg) };
@@ -25,14 +25,16 @@ function describeNextStep(network: Network, progress: TripProgress): { leg: LegP
   const isAlighting = isAlightingNext(progress);
   const legEnd = `${getStationName(network, leg.toStationId)} in ${formatCount(leg.remainingStops.length, 'stop')}`;
   if (!nextLeg) return { leg, text: isAlighting ? 'Your stop is next' : `Get off at ${legEnd}` };
-  return { leg: nextLeg, text: isAlighting ? `Then ${formatLegTrainName(network, nextLeg)}` : `Change at ${legEnd}` };
+  if (isAlighting) return { leg: nextLeg, text: `Then ${formatLegTrainName(network, nextLeg)}` };
+  return { leg, text: `Change at ${legEnd}` };
 }
 
 /** What the rider has to do next. On a long leg, the list shows it only after scrolling. */
 export function NextStep({ progress }: NextStepProps): ReactElement {
   const network = useNetwork();
   const { leg, text } = describeNextStep(network, progress);
-  const connectionLabel = leg.connection?.label ?? 'walk';
+  const nextBoardingIndex = progress.currentLegIndex + (progress.phase === 'onboard' ? 1 : 0);
+  const connectionLabel = progress.legs[nextBoardingIndex]?.connection?.label ?? 'walk';
   const isTight = connectionLabel !== 'walk';
   return (
     <View accessible accessibilityLabel={joinLabelParts([text, isTight && TIGHT_CONNECTION_LABEL])} style={styles.row}>

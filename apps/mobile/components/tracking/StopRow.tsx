@@ -27,9 +27,10 @@ interface StopRowProps {
   outages: Outage[] | undefined;
 }
 
+/** Says "Due" rather than "Now", because a countdown also runs out while a train is held in a tunnel. */
 function formatStopTime(arrivalTime: number, minutes: number | null): string {
   if (minutes === null) return formatClockTime(arrivalTime);
-  return minutes === 0 ? 'Now' : formatMinutes(minutes);
+  return minutes === 0 ? 'Due' : formatMinutes(minutes);
 }
 
 /** Reads the clock itself, so that a tick renders only the rows whose countdown changes. */

@@ -1,10 +1,12 @@
 import {
   correctSession,
+  EMPTY_OBSERVATION,
   getCorrectionRequests,
   getSessionRequests,
   getStartRequests,
   isSessionActive,
   MINUTE_MS,
+  SECOND_MS,
   startSession,
   updateSession,
   type Incidents,
@@ -21,8 +23,15 @@ import { v4 as createUuid } from 'uuid';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Notifier } from '@/services/notifications/notifier';
 import type { SessionStoreState } from '@/stores/session-store';
+import { waitWithTimeout } from '@/utils/wait-with-timeout';
 import { createSessionWriter } from './session-writer';
 import { fetchObservation, type TrackingFeed } from './tracking-feed';
+
+/**
+ * A rider may lock the phone right after "Start tracking", and the system then suspends the app within seconds. After
+ * this time the session starts from the timetable, and starts again when the responses arrive.
+ */
+const START_TIMEOUT_MS = 2 * SECOND_MS;
 
 /** How long after its arrival time an ended session stays on Home if the rider does not close it. */
 const ENDED_SESSION_LIFETIME_MS = 30 * MINUTE_MS;
@@ -83,12 +92,24 @@ export function createTracker({ feed, notifier, sessionStore, loadContext }: Tra
   }
 
   async function startTracking(trip: Trip, selection: TrainSelection = { kind: 'next' }): Promise<void> {
-    const observation = await observeTrains(({ network }) => getStartRequests(trip, network));
+    const start = { id: createUuid(), trip, selection };
+    const request = observeTrains(({ network }) => getStartRequests(trip, network));
+    const observation = await waitWithTimeout(request, START_TIMEOUT_MS);
     await writeMutex.runExclusive(async () => {
       await discardSession();
       const context = await loadContext();
-      await commitSession(startSession({ id: createUuid(), trip, selection }, observation, context), context);
+      await commitSession(startSession(start, observation ?? EMPTY_OBSERVATION, context), context);
     });
+    if (observation) return;
+
+    sessionStore.setState({ pendingAction: 'update' });
+    const lateObservation = await request;
+    await writeSession(start.id, ({ notifiedEvents, scheduledNotifications }, context) =>
+      commitSession(
+        { ...startSession(start, lateObservation, context), notifiedEvents, scheduledNotifications },
+        context
+      )
+    );
   }
 
   async function correctTracking(correction: SessionCorrection): Promise<void> {
@@ -120,7 +141,7 @@ export function createTracker({ feed, notifier, sessionStore, loadContext }: Tra
 
   return {
     startTracking: (trip, selection) => runAction('start', () => startTracking(trip, selection)),
-    correctTracking: correction => runAction('correction', () => correctTracking(correction)),
+    correctTracking: correction => runAction('update', () => correctTracking(correction)),
     stopTracking: () => writeMutex.runExclusive(discardSession),
     refreshSession,
     syncNotifications,

@@ -1,6 +1,7 @@
-import { MINUTE_MS } from '@pylon/core';
-import { buildTrip, getTestTime } from '@pylon/core/test/builders';
+import { MINUTE_MS, SECOND_MS, type Arrival } from '@pylon/core';
+import { buildArrival, buildTrip, getTestTime, TEST_TIME } from '@pylon/core/test/builders';
 import { buildTestTimetable } from '@pylon/core/test/timetable-builder';
+import type { Snapshot } from '@/services/api/api-client';
 import { startTestDevice, type TestDevice } from '@/test/test-device';
 import { ARRIVAL_MINUTE, startRide, TWO_LEG_TRIP } from '@/test/two-leg-ride';
 import { waitUntil } from '@/test/wait-until';
@@ -137,6 +138,43 @@ describe('scheduled notifications', () => {
     device.setForeground(true);
 
     await waitUntil(() => expect(listPendingTitles(device)).toHaveLength(4));
+  });
+});
+
+describe('a start on a slow connection', () => {
+  /** Starts tracking with a response of /predictions that arrives only on `finishStart`. */
+  async function startSlowly() {
+    const timetable = buildTestTimetable({ 'OR K04 D13': ['12:10'] });
+    const device = await startTestDevice({ permissionStatus: 'granted', stub: { timetable } });
+    await device.loadStaticData();
+    let respond: (snapshot: Snapshot<Arrival>) => void;
+    jest.spyOn(device.services.api, 'fetchArrivals').mockReturnValue(new Promise(resolve => (respond = resolve)));
+
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+    const sessionStart = device.services.tracker.startTracking(buildTrip(['OR K04 C01']));
+    await jest.advanceTimersByTimeAsync(2 * SECOND_MS);
+    jest.useRealTimers();
+
+    function finishStart(items: Arrival[]) {
+      respond({ items, responseTime: TEST_TIME, observationTime: TEST_TIME });
+      return sessionStart;
+    }
+    return { device, finishStart };
+  }
+
+  it('schedules the prompt after 2 seconds, before the server answers', async () => {
+    const { device } = await startSlowly();
+
+    expect(listPendingTitles(device)).toContain('Time to get off soon');
+  });
+
+  it('changes to the next live train when the server answers', async () => {
+    const { device, finishStart } = await startSlowly();
+
+    await finishStart([buildArrival({ trainId: 'O1', lineId: 'OR', stationId: 'K04', endStationId: 'D13' })]);
+
+    expect(device.getSession()?.trainIds).toEqual(['O1']);
+    expect(getPromptTriggerTime(device)).toBeLessThan(getTestTime(10));
   });
 });
 
