@@ -1,5 +1,11 @@
+import { lines } from '@pylon/core/test/network-fixture';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { pressButton } from './render-app';
+
+/** Under Jest the picker renders every row, so a test is faster when the stub serves only the lines it needs. */
+export function listStubLines(...lineIds: string[]) {
+  return lines.filter(line => lineIds.includes(line.id));
+}
 
 /** On Plan Trip, opens the picker of the field `label` and types `queryText`. */
 export async function searchInPicker(label: 'From' | 'To', queryText: string) {

@@ -16,6 +16,7 @@ export * from './live-data/arrival';
 export * from './live-data/delay-band';
 export * from './live-data/live-train';
 export * from './live-data/staleness';
+export * from './memoize';
 export * from './network/line-path';
 export * from './network/network';
 export * from './notifications/favorite-alerts';

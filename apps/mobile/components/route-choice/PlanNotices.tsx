@@ -46,7 +46,9 @@ export function PlanNotices({ query, choice, currentTime }: PlanNoticesProps): R
         <NoticeBanner
           tone="neutral"
           title="Every route has an outage"
-          message="The one with the fewest at its transfers comes first."
+          message={
+            options.length > 1 ? 'The least affected route comes first.' : 'There is no practical way around it.'
+          }
         />
       )}
     </>

@@ -1,7 +1,7 @@
 import type { Arrival } from '../live-data/arrival';
 import { findTrainPath } from '../network/line-path';
 import { listGroupStationIds, type Network } from '../network/network';
-import { memoizeByReference } from '../planning/memoize';
+import { memoizeByReference } from '../memoize';
 
 /** The part of a train's run from `stationId` to its end station. */
 export type RemainingRun = Pick<Arrival, 'lineId' | 'stationId' | 'endStationId'>;

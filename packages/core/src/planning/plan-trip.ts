@@ -63,8 +63,10 @@ export function planTrip(planner: Planner, request: RouteRequest, currentTime: n
   }
 
   const plan = planWithinConstraint(planner, request, constraint);
-  const routes = plan.routes.filter(({ journey }) => !journey || journey.departureTime >= currentTime);
-  if (routes.length > 0 || plan.routes.length === 0) return { ...plan, routes };
+  if (plan.status === 'noTimetable' || plan.status === 'closed') return plan;
+
+  const routes = plan.routes.filter(({ journey }) => journey && journey.departureTime >= currentTime);
+  if (routes.length > 0) return { ...plan, routes };
 
   const nextPlan = planWithinConstraint(planner, request, leaveNow);
   return nextPlan.status === 'closed' ? nextPlan : { ...nextPlan, status: 'tooLate' };

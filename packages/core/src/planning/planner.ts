@@ -1,6 +1,6 @@
 import type { Network } from '../network/network';
 import type { Schedule, ScheduleDay } from '../timetable/schedule';
-import { memoizeByReference } from './memoize';
+import { memoizeByReference } from '../memoize';
 import { buildRaptorIndex, reverseRaptorIndex, type RaptorIndex } from './raptor-index';
 import { buildTrackGraph, type TrackGraph } from './track-graph';
 

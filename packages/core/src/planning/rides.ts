@@ -2,7 +2,7 @@ import { findLowerBound, getElement } from '../collections';
 import type { Leg } from '../schemas/trip';
 import { SECOND_MS } from '../time/instants';
 import type { ScheduleDay, ScheduleTripGroup } from '../timetable/schedule';
-import { memoizeByReference } from './memoize';
+import { memoizeByReference } from '../memoize';
 
 /** One leg on one train of the timetable. */
 export interface Ride {

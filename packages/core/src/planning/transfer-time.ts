@@ -1,7 +1,7 @@
 import { groupBy } from '../collections';
 import type { Leg } from '../schemas/trip';
 import type { Schedule } from '../timetable/schedule';
-import { memoizeByReference } from './memoize';
+import { memoizeByReference } from '../memoize';
 
 /** The walk between platforms that is allowed for a rider who can use stairs and escalators. */
 export const DEFAULT_TRANSFER_SECONDS = 120;
