@@ -154,6 +154,12 @@ describe('without live data', () => {
     expect(listStopLabels()[0]).toMatch(/^Ballston-MU, 8:00\sAM/);
   });
 
+  it('asks the rider to open the app again before a later trip', async () => {
+    await trackScheduledTrip({ 'OR K04 D13': ['14:00'], 'RD A01 B11': ['14:15'] });
+
+    expect(screen.getByText('Open Pylon before you leave')).toBeOnTheScreen();
+  });
+
   it('shows the age of the data and an estimated position', async () => {
     const { app } = await openTripTracker(5);
 

@@ -17,7 +17,7 @@ export function PermissionBanner({ onOpenSettings }: PermissionBannerProps): Rea
       tone="neutral"
       icon="notifications-off"
       title="Notifications are blocked"
-      message="Pylon can’t alert you or tell you when to get off."
+      message="You won’t get stop reminders or alerts."
       action={{ label: 'Go to Settings', onPress: onOpenSettings }}
     />
   );

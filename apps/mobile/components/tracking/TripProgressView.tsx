@@ -9,6 +9,7 @@ import { useNetwork } from '@/hooks/useStaticData';
 import { formatTripHeadline } from '@/utils/format-progress';
 import { ArrivalEstimate } from './ArrivalEstimate';
 import { CorrectionButtons } from './CorrectionButtons';
+import { LaterTripNotice } from './LaterTripNotice';
 import { LegList } from './LegList';
 import { NextStopSummary } from './NextStopSummary';
 import { PermissionBanner } from './PermissionBanner';
@@ -54,6 +55,7 @@ export function TripProgressView(props: TripProgressViewProps): ReactElement {
       )}
       <ArrivalEstimate progress={progress} />
       <TrainNotice progress={progress} />
+      <LaterTripNotice />
       <DelayAheadBanner legs={progress.remainingLegs} />
       <TripAlertBanner legs={progress.remainingLegs} />
       <PermissionBanner onOpenSettings={onOpenSettings} />
