@@ -6,6 +6,9 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default
 );
 
+// The preset's native module lacks Android's effects.
+jest.mock('expo-haptics');
+
 // The Node.js build of axios would send the stub server's requests to a proxy named in the environment.
 process.env.no_proxy = '127.0.0.1';
 

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
+import { setTimeout } from 'node:timers/promises';
 import {
   findTrainPath,
   formatIsoTime,
@@ -139,7 +140,8 @@ export async function startStubServer(initialState: Partial<StubState> = {}): Pr
     close: async () => {
       server.close();
       server.closeAllConnections();
-      await once(server, 'close');
+      // Lets the pending requests fail, which clears their timeouts before Jest ends the file.
+      await Promise.all([once(server, 'close'), setTimeout(5)]);
     },
   });
 }

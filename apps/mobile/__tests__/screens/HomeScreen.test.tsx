@@ -1,12 +1,20 @@
 import { network, stations } from '@pylon/core/test/network-fixture';
 import { getClockTime } from '@pylon/core/test/schedule-builder';
 import { buildTestTimetable } from '@pylon/core/test/timetable-builder';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as countdownRowModule from '@/components/ui/CountdownRow';
 import { pressButton, renderApp, type TestApp } from '@/test/render-app';
 import { buildFavorite, buildPrediction } from '@/test/stub-builders';
 import type { StubState } from '@/test/stub-server';
 import { waitForResponses } from '@/test/wait-for-responses';
+
+// Makes five rows fit on screen. FlashList's own Jest setup mocks the same functions, but is broken in version 2.0.2.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 450 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 0 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
+}));
 
 const WORK = buildFavorite('Work', ['RD A01 B03']);
 const GYM = buildFavorite('Gym', ['OR C05 C01', 'RD A01 B03']);
@@ -105,8 +113,8 @@ describe('requests', () => {
     const app = await renderHome({}, favorites);
     expect(listRequestedStationIds(app)).toEqual(['A15']);
 
-    const viewableItems = [43, 44, 45, 46, 47].map(index => ({ index }));
-    fireEvent(screen.getByTestId('favorite-list'), 'viewableItemsChanged', { viewableItems });
+    fireEvent.scroll(screen.getByTestId('favorite-list'), { nativeEvent: { contentOffset: { x: 0, y: 4320 } } });
+    await waitFor(() => expect(listRequestedStationIds(app)).toContain('B04'));
     await waitForResponses(app);
 
     expect(listRequestedStationIds(app)).toEqual(['A15', 'B03', 'B04']);

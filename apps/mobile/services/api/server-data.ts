@@ -1,5 +1,5 @@
 import { buildNetwork, buildSchedule, isSameStation, type Network, type Trip } from '@pylon/core';
-import type { QueryClient } from '@tanstack/react-query';
+import type { Query, QueryClient } from '@tanstack/react-query';
 import type { KeyValueStorage } from '@/services/storage/key-value-storage';
 import type { ApiClient } from './api-client';
 import { openOfflineCache } from './offline-cache';
@@ -19,6 +19,10 @@ interface ServerData {
   restoreQueries: () => Promise<void>;
   /** Refetches the live and the failed queries: at once if a screen shows them, otherwise on their next use. */
   refreshQueries: () => Promise<void>;
+}
+
+function hasFailed(query: Query): boolean {
+  return query.state.fetchFailureCount > 0;
 }
 
 export function createServerData({ api, storage, listFavorites }: ServerDataOptions): ServerData {
@@ -60,9 +64,9 @@ export function createServerData({ api, storage, listFavorites }: ServerDataOpti
   }
 
   function refreshQueries(): Promise<void> {
-    return queryClient.invalidateQueries({
-      predicate: ({ queryKey, state }) => queryKey[0] === 'live' || state.fetchFailureCount > 0,
-    });
+    // Invalidation does not restart the pending retry of a query without data, and that retry may be its last.
+    void queryClient.cancelQueries({ type: 'active', predicate: hasFailed }, { silent: true, revert: false });
+    return queryClient.invalidateQueries({ predicate: query => query.queryKey[0] === 'live' || hasFailed(query) });
   }
 
   return { queryClient, queries, restoreQueries, refreshQueries };
