@@ -47,7 +47,7 @@ export function TabNavigator(): ReactElement {
         tabBarInactiveTintColor: colors.textSubtle,
         // The bar's height is fixed, so a scaled label would be clipped.
         tabBarAllowFontScaling: false,
-        tabBarLabelStyle: TYPE_SCALE.captionStrong,
+        tabBarLabelStyle: { ...TYPE_SCALE.captionStrong, fontFamily: 'System' },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       })}
     >

@@ -11,7 +11,7 @@ interface EndOfServiceNoticeProps {
 }
 
 function formatTitle(lastDepartureTime: number | null, departureTime: number | undefined): string {
-  if (lastDepartureTime === null) return 'Too late to connect';
+  if (lastDepartureTime === null) return 'Too late to connect tonight';
   if (lastDepartureTime === departureTime) return 'This is the last train for this route';
   return `Last train for this route: ${formatClockTime(lastDepartureTime)}`;
 }

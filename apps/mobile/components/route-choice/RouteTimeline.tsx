@@ -1,4 +1,12 @@
-import { findLine, getStationName, MINUTE_MS, type Leg, type Network, type Ride, type Route } from '@pylon/core';
+import {
+  countClockMinutes,
+  findLine,
+  getStationName,
+  type Leg,
+  type Network,
+  type Ride,
+  type Route,
+} from '@pylon/core';
 import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
@@ -46,7 +54,7 @@ interface LegDetailsProps {
 function LegDetails({ network, leg, ride, transferText }: LegDetailsProps): ReactElement {
   const styles = useThemedStyles(themedStyles);
   const { lineId, headsign, otherLineIds } = describeLegTrains(network, leg, ride);
-  const minutes = ride ? (ride.arrivalTime - ride.departureTime) / MINUTE_MS : leg.scheduledMinutes;
+  const minutes = ride ? countClockMinutes(ride.departureTime, ride.arrivalTime) : leg.scheduledMinutes;
   const details = [formatCount(leg.stopCount, 'stop'), formatMinutes(minutes)];
   if (otherLineIds.length > 0) details.push(`also ${formatLineNames(network, otherLineIds)}`);
   return (
@@ -72,7 +80,7 @@ function LegDetails({ network, leg, ride, transferText }: LegDetailsProps): Reac
 
 function formatTransfer(previousRide: Ride | undefined, ride: Ride | undefined): string {
   if (!previousRide || !ride) return 'Transfer here';
-  return `${formatMinutes((ride.departureTime - previousRide.arrivalTime) / MINUTE_MS)} to transfer`;
+  return `${formatMinutes(countClockMinutes(previousRide.arrivalTime, ride.departureTime))} to transfer`;
 }
 
 interface RouteTimelineProps {

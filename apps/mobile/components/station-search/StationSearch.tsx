@@ -1,6 +1,6 @@
 import { buildStationSearchIndex, listStationOutages, searchStations, type StationGroup } from '@pylon/core';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OutageStatusNotice } from '@/components/stations/OutageStatusNotice';
 import { StationRow } from '@/components/stations/StationRow';
@@ -26,7 +26,6 @@ export function StationSearch({ isGroupedByLine = false, autoFocus, onSelect }: 
   const { data: outages = [], status: outageStatus } = useRelevantOutages();
   const [queryText, setQueryText] = useState('');
   const [lineId, setLineId] = useState<string>();
-  const listRef = useRef<FlashListRef<StationListItem>>(null);
   const searchIndex = useMemo(() => buildStationSearchIndex(network), [network]);
 
   const hasLineHeaders = isGroupedByLine && queryText.trim() === '';
@@ -34,14 +33,8 @@ export function StationSearch({ isGroupedByLine = false, autoFocus, onSelect }: 
     ? listItemsByLine(network, lineId)
     : listMatchItems(searchStations(searchIndex, queryText));
 
-  function handleChangeText(text: string): void {
-    setQueryText(text);
-    listRef.current?.scrollToTop();
-  }
-
   function toggleLine(pressedLineId: string): void {
     setLineId(pressedLineId === lineId ? undefined : pressedLineId);
-    listRef.current?.scrollToTop();
   }
 
   function renderItem({ item }: { item: StationListItem }): ReactElement {
@@ -62,19 +55,19 @@ export function StationSearch({ isGroupedByLine = false, autoFocus, onSelect }: 
   return (
     <>
       <View style={styles.controls}>
-        <SearchField label="Search stations" value={queryText} onChangeText={handleChangeText} autoFocus={autoFocus} />
+        <SearchField label="Search stations" value={queryText} onChangeText={setQueryText} autoFocus={autoFocus} />
         <OutageStatusNotice status={outageStatus} />
         {hasLineHeaders && <LinePicker network={network} lineId={lineId} onChange={toggleLine} />}
       </View>
       <FlashList
-        ref={listRef}
+        // Each filter gets a new list, which starts at the top. FlashList can also throw when its data shrinks
+        // while a row's layout event is pending: https://github.com/Shopify/flash-list/issues/2291
+        key={`${lineId} ${queryText}`}
         data={items}
         keyExtractor={item => item.key}
         getItemType={item => item.kind}
         renderItem={renderItem}
         stickyHeaderIndices={items.flatMap((item, index) => (item.kind === 'line' ? index : []))}
-        // By default the list follows its first visible row, which would scroll better matches out of view.
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.list}

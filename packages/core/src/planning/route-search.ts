@@ -7,7 +7,7 @@ import { splitPathIntoLegs } from './path-legs';
 import type { Planner } from './planner';
 import { findFastestLegs } from './raptor';
 import { reverseLegs } from './reverse-trip';
-import type { Route, RouteRequest, TimeConstraint } from './route';
+import { countClockMinutes, type Route, type RouteRequest, type TimeConstraint } from './route';
 import { selectRoutes, type RouteCandidate } from './route-selection';
 import { listTrackPaths } from './track-graph';
 import { getTransferSeconds } from './transfer-time';
@@ -67,7 +67,7 @@ export function listTypicalRoutes(planner: Planner, request: RouteRequest): Rout
 }
 
 function buildScheduledCandidate(legs: Leg[], journey: Journey, { kind, time }: TimeConstraint): RouteCandidate {
-  const totalMinutes = Math.round((journey.arrivalTime - journey.departureTime) / MINUTE_MS);
+  const totalMinutes = countClockMinutes(journey.departureTime, journey.arrivalTime);
   const costMs = kind === 'departAt' ? journey.arrivalTime - time : time - journey.departureTime;
   return { route: { legs, totalMinutes, journey }, costMinutes: costMs / MINUTE_MS };
 }

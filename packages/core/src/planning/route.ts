@@ -1,5 +1,6 @@
 import type { Outage } from '../schemas/incidents';
 import type { Leg } from '../schemas/trip';
+import { MINUTE_MS } from '../time/instants';
 import type { Journey } from './journey';
 
 export interface Route {
@@ -28,4 +29,9 @@ export interface RouteRequest {
 /** Identifies a route by where the rider boards and alights, whichever line or train covers each leg. */
 export function getRouteKey(legs: Leg[]): string {
   return legs.map(leg => `${leg.fromStationId}-${leg.toStationId}`).join();
+}
+
+/** Returns the difference between two times as a clock without seconds shows them: 5:26 to 5:43 is always 17. */
+export function countClockMinutes(startTime: number, endTime: number): number {
+  return Math.floor(endTime / MINUTE_MS) - Math.floor(startTime / MINUTE_MS);
 }
