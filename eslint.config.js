@@ -25,9 +25,10 @@ const SYSTEM_CLOCK_MESSAGE = 'packages/core does not read the clock. Take curren
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '**/coverage', '**/expo-env.d.ts', 'apps/mobile/android', 'apps/mobile/ios']),
   { files: ['apps/mobile/**'], extends: [expoConfig] },
+  // Expo's configuration registers this plugin for the app.
+  { ignores: ['apps/mobile/**'], plugins: { import: importPlugin } },
   {
     files: ['**/*.{js,ts,tsx}'],
-    plugins: { import: importPlugin },
     settings: {
       'import/extensions': ['.ts', '.tsx'],
       'import/resolver': { typescript: { project: 'tsconfig.json' } },
