@@ -60,7 +60,8 @@ export function StationBoard({ stationId }: StationBoardProps): ReactElement {
   const boards = buildStationBoards(stationId, responses[0], context);
   const hasTerminatingTrains = !isBoardEmpty(boards.terminating);
   const boardName = hasTerminatingTrains ? selectedBoardName : 'departures';
-  const firstTrain = isBoardEmpty(boards[boardName]) ? findFirstStationTrain(stationId, context) : undefined;
+  const board = boards[boardName];
+  const firstTrain = isBoardEmpty(board) ? findFirstStationTrain(stationId, context) : undefined;
 
   function refreshStation(): Promise<unknown> {
     return Promise.all([refreshArrivals(), trains.refresh(), outages.refresh()]);
@@ -68,8 +69,8 @@ export function StationBoard({ stationId }: StationBoardProps): ReactElement {
 
   const section: ArrivalSection = {
     key: boardName,
-    board: boards[boardName],
-    header: <BoardStatus status={status} firstTrain={firstTrain} />,
+    board,
+    header: <BoardStatus board={board} status={status} firstTrain={firstTrain} />,
     emptyState: <EmptyBoard status={status} firstTrain={firstTrain} onRetry={refreshStation} />,
     getRowProps: arrival => ({
       footer:
