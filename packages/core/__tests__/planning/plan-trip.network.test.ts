@@ -39,8 +39,8 @@ test('direct routes over different track are separate routes', () => {
   expect(listRoutes('B01', 'B06')).toEqual(['GR F01 E06', 'RD B01 B06']);
 });
 
-test('a transfer that saves time is offered before the direct route', () => {
-  expect(listRoutes('C07', 'D08')).toEqual(['YL C07 F03, OR D03 D08', 'BL C07 D08']);
+test('a transfer that saves time is offered with the direct route', () => {
+  expect(listRoutes('C07', 'D08')).toEqual(['BL C07 D08', 'YL C07 F03, OR D03 D08']);
 });
 
 test('a transfer that saves no time is not offered', () => {

@@ -32,12 +32,12 @@ test('a slower route that sets out away from the destination is not offered', ()
   expect(select({ 'GR E01 F01, RD B01 A01': 10, 'GR E01 E06, RD B06 A01': 11 })).toEqual(['GR E01 F01, RD B01 A01']);
 });
 
-test('a transfer that saves 3 minutes ranks below the direct route', () => {
-  expect(select({ 'YL C07 F03, OR D03 D08': 11, 'BL C07 D08': 14 })).toEqual(['BL C07 D08', 'YL C07 F03, OR D03 D08']);
+test('a transfer that saves 5 minutes ranks below the direct route', () => {
+  expect(select({ 'YL C07 F03, OR D03 D08': 11, 'BL C07 D08': 16 })).toEqual(['BL C07 D08', 'YL C07 F03, OR D03 D08']);
 });
 
-test('a transfer that saves 4 minutes ranks above the direct route', () => {
-  expect(select({ 'BL C07 D08': 14, 'YL C07 F03, OR D03 D08': 10 })).toEqual(['YL C07 F03, OR D03 D08', 'BL C07 D08']);
+test('a transfer that saves 6 minutes ranks above the direct route', () => {
+  expect(select({ 'BL C07 D08': 16, 'YL C07 F03, OR D03 D08': 10 })).toEqual(['YL C07 F03, OR D03 D08', 'BL C07 D08']);
 });
 
 describe('of four sensible routes', () => {

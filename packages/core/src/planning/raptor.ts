@@ -17,6 +17,7 @@ interface Label {
 interface Boarding {
   label: Label;
   stop: RaptorStop;
+  tripIndex: number;
   tripStartSeconds: number;
 }
 
@@ -61,8 +62,11 @@ function chooseBoarding(
   const minStartSeconds = label.boardingSeconds - stop.departureOffset;
   if (currentBoarding && currentBoarding.tripStartSeconds < minStartSeconds) return currentBoarding;
 
-  const tripStartSeconds = startSeconds[findLowerBound(startSeconds, minStartSeconds)];
-  return tripStartSeconds === undefined ? undefined : { label, stop, tripStartSeconds };
+  // Once aboard, a better trip is at most a few earlier, so stepping back beats another binary search.
+  let tripIndex = currentBoarding?.tripIndex ?? findLowerBound(startSeconds, minStartSeconds);
+  while (tripIndex > 0 && getElement(startSeconds, tripIndex - 1) >= minStartSeconds) tripIndex--;
+  const tripStartSeconds = startSeconds[tripIndex];
+  return tripStartSeconds === undefined ? undefined : { label, stop, tripIndex, tripStartSeconds };
 }
 
 /** Most patterns run only a few trips, at opening, at closing or in the peaks. */

@@ -4,8 +4,8 @@ import type { Route } from './route';
 
 const MAX_ROUTE_COUNT = 3;
 
-/** What a transfer must save to rank first: riders do not give up a seat and risk a connection for a minute or two. */
-const TRANSFER_PENALTY_MINUTES = 3;
+/** What a transfer must save to rank first: riders do not give up a seat and risk a connection for less. */
+const TRANSFER_PENALTY_MINUTES = 5;
 
 /** About one off-peak headway: a route that is slower by more does not win even if the faster train is missed. */
 const MAX_DETOUR_MINUTES = 12;
