@@ -1,12 +1,13 @@
 import {
   formatIsoTime,
   getDelayBand,
+  serializeLiveTrain,
   type Prediction,
   type SegmentPerformance,
   type TrainPosition,
   type Trip,
 } from '@pylon/core';
-import { buildTrip, TEST_TIME } from '@pylon/core/test/builders';
+import { buildLiveTrain, buildTrip, TEST_TIME } from '@pylon/core/test/builders';
 
 // The response builders set the API's required fields only.
 
@@ -32,19 +33,7 @@ export function buildScheduledPrediction(overrides: Partial<Prediction> = {}): P
 
 /** By default, a Red Line train toward Glenmont that is 1 minute from Metro Center. */
 export function buildTrainPosition(overrides: Partial<TrainPosition> = {}): TrainPosition {
-  return {
-    trainId: 'T1',
-    lineId: 'RD',
-    direction: 1,
-    endStationId: 'B11',
-    cars: 8,
-    isRushHourPlus: false,
-    lastStationId: 'A02',
-    nextStationId: 'A01',
-    secondsToNext: 60,
-    observedAt: formatIsoTime(TEST_TIME),
-    ...overrides,
-  };
+  return { ...serializeLiveTrain(buildLiveTrain()), stopTimes: undefined, scheduledTripId: undefined, ...overrides };
 }
 
 /** By default, the Red Line from Metro Center to Gallery Place at its typical time. */

@@ -17,6 +17,14 @@ describe('alerts', () => {
     expect(screen.queryByText('Delay at Gallery Place.')).not.toBeOnTheScreen();
   });
 
+  test('an alert that has not been refreshed shows its age', async () => {
+    const app = await renderArrivals(DIRECT_LEGS, { stub: { alerts: [buildAlert({ text: 'Expect delays.' })] } });
+
+    app.advanceTime(120);
+
+    expect(screen.getByText('Expect delays. (Checked 2 hr ago)')).toBeOnTheScreen();
+  });
+
   test('the most severe alert is shown, and the others on request', async () => {
     const alerts = [
       buildAlert({ id: 'info', severity: 'info', text: 'An entrance is closed.' }),

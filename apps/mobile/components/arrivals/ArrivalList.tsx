@@ -1,6 +1,7 @@
 import type { Arrival, ArrivalBoard } from '@pylon/core';
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
+import { ListCell } from '@/components/data/ListCell';
 import { screenStyles } from '@/components/ui/ScreenScrollView';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
@@ -62,6 +63,7 @@ export function ArrivalList({ header, sections, onRefresh }: ArrivalListProps): 
       renderItem={renderItem}
       keyExtractor={item => item.key}
       getItemType={item => item.type}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={header}
       refreshControl={useRefreshControl(onRefresh)}
       // The default would keep the rows still and put a new banner above them out of sight.

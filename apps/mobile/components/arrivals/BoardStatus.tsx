@@ -1,4 +1,4 @@
-import type { Arrival } from '@pylon/core';
+import type { Arrival, ArrivalBoard } from '@pylon/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DataStatusPill } from '@/components/data/DataStatusPill';
@@ -8,15 +8,18 @@ import type { DataStatus } from '@/services/api/data-status';
 import { isServicePaused } from './board-state';
 
 interface BoardStatusProps {
+  board: ArrivalBoard;
   status: DataStatus;
   /** The timetable's next train if the board is empty. */
   firstTrain: Arrival | undefined;
 }
 
 /** Heads a board. Overnight the feed has no trains to report, which must not read as a failure. */
-export function BoardStatus({ status, firstTrain }: BoardStatusProps): ReactElement | null {
+export function BoardStatus({ board, status, firstTrain }: BoardStatusProps): ReactElement | null {
   const currentTime = useCurrentTime();
   if (isServicePaused(firstTrain, currentTime)) return null;
+  // "Live" would seem to describe the scheduled rows.
+  if (status.kind === 'live' && board.live.length === 0) return null;
   return (
     <View style={styles.container}>
       <DataStatusPill status={status} />

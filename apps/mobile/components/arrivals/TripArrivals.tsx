@@ -52,7 +52,7 @@ export function TripArrivals({ legs, notices, onSelectTrain }: TripArrivalsProps
   const originSection: ArrivalSection = {
     key: 'origin',
     board,
-    header: <BoardStatus status={status} firstTrain={firstTrain} />,
+    header: <BoardStatus board={board} status={status} firstTrain={firstTrain} />,
     emptyState: <EmptyBoard status={status} firstTrain={firstTrain} onRetry={refreshQueries} />,
     footer: hiddenCount > 0 ? expandButton : undefined,
     getRowProps: departure => {

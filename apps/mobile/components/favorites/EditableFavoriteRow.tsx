@@ -1,5 +1,5 @@
 import type { Trip } from '@pylon/core';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { AppText } from '@/components/ui/AppText';
@@ -33,6 +33,7 @@ export function EditableFavoriteRow({
   onMoveDown,
 }: EditableFavoriteRowProps): ReactElement {
   const network = useNetwork();
+  const [isSwipedOpen, setIsSwipedOpen] = useState(false);
   const name = getFavoriteName(favorite);
   const windowText = favorite.alertWindow && formatAlertWindow(favorite.alertWindow);
   const actions = [
@@ -42,7 +43,7 @@ export function EditableFavoriteRow({
   ].filter(action => action.run);
 
   return (
-    <SwipeToDelete onDelete={onDelete}>
+    <SwipeToDelete onDelete={onDelete} onOpenChange={setIsSwipedOpen}>
       <ListRow
         accessibilityLabel={joinLabelParts([
           name,
@@ -54,7 +55,7 @@ export function EditableFavoriteRow({
         onAccessibilityAction={event =>
           void actions.find(action => action.name === event.nativeEvent.actionName)?.run?.()
         }
-        onPress={onPress}
+        onPress={() => !isSwipedOpen && onPress()}
         style={styles.row}
       >
         <View style={styles.content}>

@@ -9,15 +9,19 @@ import { createThemedStyles, useThemedStyles } from '@/hooks/useThemedStyles';
 interface SwipeToDeleteProps {
   /** The row closes when the result settles, in case the rider declined. */
   onDelete: () => Promise<unknown>;
+  /** Called with `true` when a swipe begins, and with `false` once the row has closed. */
+  onOpenChange: (isOpen: boolean) => void;
   /** Offers screen readers its own delete action: the revealed button is hidden from them. */
   children: ReactNode;
 }
 
-export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactElement {
+export function SwipeToDelete({ onDelete, onOpenChange, children }: SwipeToDeleteProps): ReactElement {
   const styles = useThemedStyles(themedStyles);
   return (
     <Swipeable
       overshootFriction={8}
+      onSwipeableOpenStartDrag={() => onOpenChange(true)}
+      onSwipeableClose={() => onOpenChange(false)}
       childrenContainerStyle={styles.row}
       renderRightActions={(_progress, _translation, { close }) => (
         <View aria-hidden style={styles.actions}>

@@ -1,6 +1,7 @@
 import type { Trip } from '@pylon/core';
 import { FlashList, type ViewToken } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { ListCell } from '@/components/data/ListCell';
 import { Button } from '@/components/ui/Button';
 import { screenStyles } from '@/components/ui/ScreenScrollView';
 import { SectionLabel } from '@/components/ui/SectionLabel';
@@ -37,6 +38,7 @@ export function FavoriteList({ header, favorites, onOpenFavorite, onEdit }: Favo
       data={favorites}
       keyExtractor={favorite => favorite.id}
       renderItem={({ item }) => <FavoriteItem favorite={item} planner={planner} onPress={onOpenFavorite} />}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={
         <>
           {header}

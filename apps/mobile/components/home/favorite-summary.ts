@@ -27,7 +27,7 @@ function describeNextTrain(legs: Leg[], nextTrain: Arrival | undefined, context:
   const firstTrain = nextTrain ? undefined : findFirstTripTrain(legs, context);
   if (!isServicePaused(firstTrain, context.currentTime)) return undefined;
   const firstTrainText = formatFirstTrain(firstTrain.arrivalTime, context.currentTime);
-  return { text: `No service at this hour. ${firstTrainText}`, tone: 'neutral' };
+  return { text: `No service at this hour\n${firstTrainText}`, tone: 'neutral' };
 }
 
 export function summarizeFavorite(

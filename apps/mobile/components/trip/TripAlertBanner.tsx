@@ -9,6 +9,7 @@ import { useNetwork } from '@/hooks/useStaticData';
 import { SEVERITY_DISPLAY } from '@/utils/format-alerts';
 import { formatLineNames } from '@/utils/format-lines';
 import { formatCount } from '@/utils/format-text';
+import { formatAge } from '@/utils/format-time';
 
 interface TripAlertBannerProps {
   /** The rest of the trip. */
@@ -25,9 +26,12 @@ export function TripAlertBanner({ legs }: TripAlertBannerProps): ReactElement | 
   const network = useNetwork();
   const currentTime = useCurrentTime();
   const [isExpanded, setIsExpanded] = useState(false);
-  const alerts = listTripAlerts(network, useAlerts().data ?? [], legs, currentTime);
+  const { data = [], status } = useAlerts();
+  const alerts = listTripAlerts(network, data, legs, currentTime);
   if (alerts.length === 0) return null;
 
+  const ageMs = currentTime - (status.observationTime ?? currentTime);
+  const ageNote = status.kind === 'live' ? '' : ` (Checked ${formatAge(ageMs)})`;
   const visibleAlerts = isExpanded ? alerts : alerts.slice(0, 1);
   const toggleAction = {
     label: isExpanded ? 'Show fewer alerts' : `Show ${formatCount(alerts.length - 1, 'more alert')}`,
@@ -41,7 +45,7 @@ export function TripAlertBanner({ legs }: TripAlertBannerProps): ReactElement | 
           tone={SEVERITY_DISPLAY[alert.severity].tone}
           icon={SEVERITY_DISPLAY[alert.severity].icon}
           title={formatTitle(network, alert)}
-          message={alert.text}
+          message={alert.text + ageNote}
           action={alerts.length > 1 && alert === visibleAlerts.at(-1) ? toggleAction : undefined}
         />
       ))}

@@ -33,6 +33,7 @@ export interface ApiQuery<Data> {
   queryKey: ['static' | 'live', ...(string | number)[]];
   queryFn: () => Promise<Data>;
   staleTime: number;
+  structuralSharing?: false;
 }
 
 export interface Queries {
@@ -82,13 +83,20 @@ export function createQueries({ api, cache, shouldCacheArrivals }: QueriesOption
 
   async function loadArrivals(network: Network, groupId: string): Promise<Snapshot<Arrival>> {
     const arrivals = await api.fetchArrivals(network, groupId);
-    if (shouldCacheArrivals(network, groupId))
+    if (shouldCacheArrivals(network, groupId)) {
       await cache.arrivals.getRecord(groupId).save(arrivals).catch(ignoreError);
+    }
     return arrivals;
   }
 
   return {
-    network: { queryKey: ['static', 'network'], queryFn: loadNetwork, staleTime: STATIC_DATA_LIFETIME_MS },
+    network: {
+      queryKey: ['static', 'network'],
+      queryFn: loadNetwork,
+      staleTime: STATIC_DATA_LIFETIME_MS,
+      // Sharing would combine the previous network's lists with the new one's indexes.
+      structuralSharing: false,
+    },
     schedule: { queryKey: ['static', 'schedule'], queryFn: loadSchedule, staleTime: STATIC_DATA_LIFETIME_MS },
     outages: { queryKey: ['live', 'outages'], queryFn: loadOutages, staleTime: SLOW_DATA_LIFETIME_MS },
     alerts: { queryKey: ['live', 'alerts'], queryFn: loadAlerts, staleTime: SLOW_DATA_LIFETIME_MS },
