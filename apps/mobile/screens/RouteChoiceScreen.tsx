@@ -1,8 +1,9 @@
-import { buildRouteChoice, buildUnsavedTrip, getRouteKey, getStationName, type Route, type Trip } from '@pylon/core';
+import { buildRouteChoice, buildUnsavedTrip, getRouteKey, type Route, type Trip } from '@pylon/core';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 import { NetworkGate } from '@/components/data/NetworkGate';
+import { formatTripEnds } from '@/components/favorites/favorite-text';
 import { PlanNotices } from '@/components/route-choice/PlanNotices';
 import { QuerySummary } from '@/components/route-choice/QuerySummary';
 import { RouteActions } from '@/components/route-choice/RouteActions';
@@ -49,10 +50,7 @@ function RouteChoiceContent({ navigation, route: { params: query } }: StackScree
   }
 
   return (
-    <StackScreen
-      overline={`${getStationName(network, query.originId)} → ${getStationName(network, query.destinationId)}`}
-      title="Choose a route"
-    >
+    <StackScreen overline={formatTripEnds(network, query)} title="Choose a route">
       <ScreenScrollView contentContainerStyle={styles.content}>
         <QuerySummary query={query} isStepFree={isStepFree} outageStatus={outageStatus} currentTime={currentTime} />
         {choice.options.length > 0 ? (
