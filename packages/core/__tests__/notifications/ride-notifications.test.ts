@@ -76,6 +76,15 @@ describe('without updates', () => {
     expect(minute).toBeLessThan(ride.pollUntil(23).findPending('alight')!.minute);
   });
 
+  test.each([
+    [45, 'earlier', 22.7],
+    [60, 'later', 34],
+  ])('if a connection is missed by %i s, the estimate is timed for the %s train', (seconds, _, expectedMinute) => {
+    const ride = new TestRide({ runs: [ORANGE_1, { ...RED_1, startMinute: 9 - seconds / 60 }, RED_2] });
+
+    expect(ride.findPending('alight')?.minute).toBeCloseTo(expectedMinute, 0);
+  });
+
   test('on a one-stop leg, the estimate does not come before the train', () => {
     const ride = new TestRide({ legs: ['OR K08 C01', 'RD A01 B01'] });
 

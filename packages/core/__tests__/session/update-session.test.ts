@@ -21,10 +21,10 @@ describe('with live updates', () => {
     expect(new TestRide().pollUntil(minute).session).toMatchObject({ state, trainIds });
   });
 
-  test("a rider on the first leg polls that leg's trains and the transfer station's predictions", () => {
+  test("a rider on the first leg polls that leg's trains and the next leg's predictions", () => {
     const ride = new TestRide().pollUntil(8);
 
-    expect(getSessionRequests(ride.session, ride.context)).toEqual({ lineIds: ['OR'], stationIds: ['A01'] });
+    expect(getSessionRequests(ride.session, ride.context)).toEqual({ lineIds: ['OR'], stationIds: ['A01', 'B03'] });
   });
 
   test('a session that has arrived polls nothing', () => {

@@ -1,8 +1,10 @@
 import { DWELL_MS } from '../arrivals/arrivals-response';
+import { getPlatformTime } from '../arrivals/connection';
 import { getElement } from '../collections';
 import { isStale } from '../live-data/staleness';
 import type { RiderContext } from '../rider-context';
-import type { TrackedLeg } from '../schemas/tracking-session';
+import type { TrackedLeg, TrackingSession } from '../schemas/tracking-session';
+import { findTransferTiming } from '../session/plan-connections';
 import { getLegArrivalTime, getLegDepartureTime, hasBoarded, listRemainingStops } from '../session/tracked-leg';
 import { MINUTE_MS, SECOND_MS } from '../time/instants';
 
@@ -22,6 +24,9 @@ const UPDATE_TIMEOUT_MS = 90 * SECOND_MS;
 const EARLY_RUNNING_RATIO = 0.03;
 const MAX_EARLY_RUNNING_MS = 2 * MINUTE_MS;
 
+/** About the error of the two predictions on which a connection depends. */
+const CONNECTION_TOLERANCE_MS = 45 * SECOND_MS;
+
 export interface EventTiming {
   /** Whether live data shows that the event is happening now. */
   isObserved: boolean;
@@ -39,13 +44,15 @@ export function getApproachTiming(leg: TrackedLeg, updateTime: number, { current
   };
 }
 
-/** Times the prompt to leave the train at the end of `leg`. */
+/** Times the prompt to leave the train at the end of leg `legIndex`. */
 export function getAlightTiming(
-  leg: TrackedLeg,
-  updateTime: number,
+  session: TrackingSession,
+  legIndex: number,
   { settings, currentTime }: RiderContext
 ): EventTiming {
   const { alightStopsBefore } = settings;
+  const leg = getElement(session.legs, legIndex);
+  const updateTime = Date.parse(session.lastUpdate);
   const eventTime = estimateAlightEventTime(leg, alightStopsBefore);
   const stopCount = listRemainingStops(leg).length;
   const isInRange =
@@ -54,7 +61,7 @@ export function getAlightTiming(
     isObserved: hasBoarded(leg) && isInRange && !isStale(updateTime, currentTime),
     fallbackTime: Math.min(
       deferEstimate(eventTime, updateTime),
-      getEarliestArrivalTime(leg, updateTime) - MIN_NOTICE_MS
+      getEarliestArrivalTime(session, legIndex) - MIN_NOTICE_MS
     ),
   };
 }
@@ -73,9 +80,22 @@ function estimateAlightEventTime(leg: TrackedLeg, alightStopsBefore: number): nu
   return Math.max(stopTime, arrivalTime - alightStopsBefore * MAX_NOTICE_PER_STOP_MS);
 }
 
-function getEarliestArrivalTime(leg: TrackedLeg, updateTime: number): number {
-  const arrivalTime = getLegArrivalTime(leg);
-  return arrivalTime - Math.round(Math.min(MAX_EARLY_RUNNING_MS, (arrivalTime - updateTime) * EARLY_RUNNING_RATIO));
+function getEarliestArrivalTime(session: TrackingSession, legIndex: number): number {
+  const arrivalTime = getLegArrivalTime(getElement(session.legs, legIndex));
+  const horizonMs = arrivalTime - Date.parse(session.lastUpdate);
+  const earlyRunningMs = Math.min(MAX_EARLY_RUNNING_MS, Math.round(horizonMs * EARLY_RUNNING_RATIO));
+  return arrivalTime - earlyRunningMs - getEarlierConnectionGainMs(session, legIndex);
+}
+
+/** Returns the time that the rider saves by catching a train which they are predicted to miss only narrowly. */
+function getEarlierConnectionGainMs(session: TrackingSession, legIndex: number): number {
+  const leg = getElement(session.legs, legIndex);
+  const timing = findTransferTiming(session, legIndex);
+  if (!timing || leg.isChosen || legIndex === session.currentLegIndex) return 0;
+
+  const minDepartureTime = getPlatformTime(timing) - CONNECTION_TOLERANCE_MS;
+  const departure = leg.alternatives.find(({ arrivalTime }) => arrivalTime >= minDepartureTime);
+  return departure ? Math.max(0, getLegDepartureTime(leg) - departure.arrivalTime) : 0;
 }
 
 /** While updates keep coming, an estimate gives way to the observed event. */

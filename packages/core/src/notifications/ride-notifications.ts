@@ -70,8 +70,7 @@ function listBoardingEvents(session: TrackingSession, legIndex: number, context:
 function listAlightingEvents(session: TrackingSession, legIndex: number, context: RiderContext): RideEvent[] {
   const { network, settings } = context;
   const leg = getElement(session.legs, legIndex);
-  const updateTime = Date.parse(session.lastUpdate);
-  const timing = getAlightTiming(leg, updateTime, context);
+  const timing = getAlightTiming(session, legIndex, context);
   if (legIndex === session.legs.length - 1) {
     return [
       { kind: 'alight', legIndex, text: formatAlightText(network, leg, timing.isObserved), timing },
@@ -79,7 +78,7 @@ function listAlightingEvents(session: TrackingSession, legIndex: number, context
         kind: 'arrived',
         legIndex,
         text: formatArrivalText(network, leg, false),
-        timing: getArrivalTiming(leg, updateTime),
+        timing: getArrivalTiming(leg, Date.parse(session.lastUpdate)),
       },
     ];
   }

@@ -13,6 +13,7 @@ import { getTransferSeconds } from '../planning/transfer-time';
 import type { RiderContext } from '../rider-context';
 import type { TrackedLeg, TrackingSession } from '../schemas/tracking-session';
 import { listLegDepartures } from './leg-departures';
+import { applyPredictedDuration, getRideDurationMs } from './ride-duration';
 import type { SessionObservation } from './session-observation';
 import { getCurrentLeg, replaceLeg } from './session-state';
 import { findSameDeparture } from './train-identity';
@@ -28,7 +29,7 @@ export function findLegConnection(session: TrackingSession, legIndex: number): C
   return leg?.departure && timing ? buildConnection(leg.departure, leg.alternatives, timing) : undefined;
 }
 
-function findTransferTiming(session: TrackingSession, legIndex: number): TransferTiming | undefined {
+export function findTransferTiming(session: TrackingSession, legIndex: number): TransferTiming | undefined {
   const previousLeg = session.legs[legIndex - 1];
   const transferSeconds = session.legs[legIndex]?.transferSeconds ?? null;
   if (!previousLeg || transferSeconds === null) return undefined;
@@ -41,15 +42,21 @@ export function planConnections(
   observation: SessionObservation,
   context: RiderContext
 ): TrackingSession {
-  const legs = session.legs.slice(0, session.currentLegIndex + 1);
+  const { currentTime } = context;
+  const currentLeg = getCurrentLeg(session);
+  const legs = [
+    ...session.legs.slice(0, session.currentLegIndex),
+    applyPredictedDuration(currentLeg, getRideDurationMs(currentLeg), observation, currentTime),
+  ];
   for (const leg of session.legs.slice(legs.length)) {
     const previousLeg = getElement(legs, -1);
     const arrivalTime = getLegArrivalTime(previousLeg);
     // Predictions list only trains that are still to come, so they say nothing of a transfer in the past.
-    const isPast = arrivalTime < context.currentTime && leg.departure !== null;
+    const isPast = arrivalTime < currentTime && leg.departure !== null;
     const transferSeconds = getTransferSeconds(context.schedule, previousLeg, leg, context.settings.stepFreeOn);
     const response = observation.arrivalsByStationId.get(leg.fromStationId);
-    legs.push(isPast ? leg : planConnection(leg, { arrivalTime, transferSeconds }, response, context));
+    const plannedLeg = isPast ? leg : planConnection(leg, { arrivalTime, transferSeconds }, response, context);
+    legs.push(applyPredictedDuration(plannedLeg, getRideDurationMs(leg), observation, currentTime));
   }
   return { ...session, legs };
 }

@@ -5,7 +5,7 @@ import { listLegLineIds } from '../network/line-path';
 import type { Network } from '../network/network';
 import type { RiderContext } from '../rider-context';
 import type { TrackingSession } from '../schemas/tracking-session';
-import type { Trip } from '../schemas/trip';
+import type { Leg, Trip } from '../schemas/trip';
 import { HOUR_MS } from '../time/instants';
 import { getCurrentLeg, isSessionActive } from './session-state';
 import { getLegDepartureTime, getTrainLineId, hasBoarded } from './tracked-leg';
@@ -47,7 +47,7 @@ export function needsLiveData(session: TrackingSession, currentTime: number): bo
 export function getStartRequests(trip: Trip, network: Network): SessionRequests {
   return {
     lineIds: listLegLineIds(network, getElement(trip.legs, 0)),
-    stationIds: trip.legs.map(leg => leg.fromStationId),
+    stationIds: listWaypointIds(trip.legs),
   };
 }
 
@@ -63,12 +63,17 @@ export function getSessionRequests(session: TrackingSession, { network, currentT
   const overdueLineIds = laterLegs.filter(leg => getLegDepartureTime(leg) <= currentTime).map(getTrainLineId);
   return {
     lineIds: [...new Set([getTrainLineId(currentLeg), ...sharedTrackLineIds, ...overdueLineIds])],
-    stationIds: [currentLeg, ...laterLegs].filter(leg => !hasBoarded(leg)).map(leg => leg.fromStationId),
+    stationIds: listWaypointIds(hasBoarded(currentLeg) ? laterLegs : [currentLeg, ...laterLegs]),
   };
 }
 
 /** Returns what to fetch for `correctSession`. */
 export function getCorrectionRequests({ legs, interruption }: TrackingSession): SessionRequests {
-  const stationIds = legs.map(leg => leg.fromStationId);
+  const stationIds = listWaypointIds(legs);
   return { lineIds: [], stationIds: interruption ? [...new Set([...stationIds, interruption.stationId])] : stationIds };
+}
+
+/** Lists the station where each of `legs` begins, and the one where the last ends. */
+function listWaypointIds(legs: Leg[]): string[] {
+  return [...legs.map(leg => leg.fromStationId), ...legs.slice(-1).map(leg => leg.toStationId)];
 }

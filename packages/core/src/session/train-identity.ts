@@ -36,7 +36,10 @@ function isSubstitute(train: LiveTrain, departure: Arrival, leg: TrackedLeg): bo
   );
 }
 
-function findSameRun<Run extends RunIdentity>(runs: Run[], { trainId, scheduledTripId }: RunIdentity): Run | undefined {
+export function findSameRun<Run extends RunIdentity>(
+  runs: Run[],
+  { trainId, scheduledTripId }: RunIdentity
+): Run | undefined {
   return (
     runs.find(run => trainId !== null && run.trainId === trainId) ??
     runs.find(run => scheduledTripId !== null && run.scheduledTripId === scheduledTripId)
