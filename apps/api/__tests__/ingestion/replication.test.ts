@@ -61,6 +61,19 @@ describe('after a restart', () => {
     expect(await secondReplica.listTrainIds()).toEqual(trainIds);
   });
 
+  test('typical times continue from the stored ones', async ({ deployment }) => {
+    const firstReplica = await startReplica(deployment);
+    const [{ typicalSeconds }] = await firstReplica.getJson('/segments');
+    await firstReplica.close();
+    const [{ body }] = await deployment.queryRows(`SELECT body FROM documents WHERE name = 'calibration'`);
+    for (const circuitSeconds of Object.values(body)) circuitSeconds[0] += 30;
+    await deployment.queryRows(`UPDATE documents SET body = $1 WHERE name = 'calibration'`, [body]);
+
+    const secondReplica = await startReplica(deployment);
+    await expectNextObservation(deployment, secondReplica);
+    expect((await secondReplica.getJson('/segments'))[0].typicalSeconds).toBe(typicalSeconds + 30);
+  });
+
   test.for([
     ['of another format version', 'format_version = 999'],
     ['that fail validation', `body = '"invalid"'`],
