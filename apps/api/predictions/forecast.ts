@@ -11,8 +11,7 @@ const liveTrainSchema = trainPositionSchema.omit({ observedAt: true }).extend({
 
 /** A run that has not begun, with the server's best times in place of the timetable's. */
 const pendingRunSchema = z.object({
-  /** Null for a train that is expected to turn back outside the timetable. */
-  scheduledTripId: z.string().nullable(),
+  scheduledTripId: z.string(),
   /** WMATA's `TrainId` of the train that is expected to make the run. */
   operatorTrainId: z.string().nullable(),
   lineId: z.string(),

@@ -1,14 +1,21 @@
-import { formatIsoTime, getElement, SECOND_MS, type LiveTrain } from '@pylon/core';
+import { createHash } from 'node:crypto';
 import type { FeedResponse, StandardRoute, TrainReport, TripUpdate } from '../feeds/operator-feed';
 import type { GtfsDataset } from '../gtfs/gtfs-dataset';
-import { listPathSegments } from '../tracking/movement';
 import { buildTrackLayout } from '../tracking/track-layout';
 import { trackTrains } from '../tracking/track-trains';
-import { EMPTY_TRACKING_STATE, type TrackedTrain, type TrackingState } from '../tracking/tracking-state';
-import type { AccuracySample } from './accuracy';
+import { EMPTY_TRACKING_STATE, type TrackingState } from '../tracking/tracking-state';
+import { carriesPassengers } from '../tracking/update-train';
+import { createAccuracyMonitor, type AccuracySample } from './accuracy';
+import { buildForecast } from './build-forecast';
 import type { Calibration } from './calibration';
 import defaultCalibration from './default-calibration.json';
 import type { Forecast } from './forecast';
+import { learnFromMovement, learnPace, ONLINE_LEARNING_RATES, type LearningRates } from './learning';
+import { matchTrips } from './match-trips';
+import { measureMovement } from './passages';
+import { createTripLister } from './planned-trips';
+import { buildPredictionContext, type PredictionContext } from './prediction-context';
+import { recordPassages } from './segment-history';
 import { createTravelTimes } from './travel-times';
 
 export interface PredictionEngineOptions {
@@ -18,10 +25,12 @@ export interface PredictionEngineOptions {
   calibration?: Calibration;
   /** The state of a previous engine, so that train ids survive a restart, a failover or a new GTFS feed. */
   trackingState?: TrackingState;
+  /** Defaults to the rates of a running server. */
+  learningRates?: LearningRates;
 }
 
 export interface PositionsResult {
-  /** False for a response that is unchanged, or empty while trains are scheduled. */
+  /** False for a response that is empty or unchanged while trains should be running. */
   isObservation: boolean;
   /** One sample for each earlier prediction of the arrivals that this response revealed. */
   accuracySamples: AccuracySample[];
@@ -38,67 +47,76 @@ export interface PredictionEngine {
 }
 
 export function createPredictionEngine(options: PredictionEngineOptions): PredictionEngine {
-  const { gtfs, standardRoutes, calibration = defaultCalibration } = options;
+  const { gtfs, standardRoutes, calibration = defaultCalibration, learningRates = ONLINE_LEARNING_RATES } = options;
+  const { lines } = gtfs;
   const layout = buildTrackLayout(standardRoutes);
-  const travelTimes = createTravelTimes(layout, gtfs.lines, calibration);
+  const travelTimes = createTravelTimes(layout, lines, calibration);
+  const listTrips = createTripLister(gtfs);
+  const accuracyMonitor = createAccuracyMonitor();
   let state = options.trackingState ?? EMPTY_TRACKING_STATE;
+  let tripUpdates: TripUpdate[] = [];
 
-  function buildLiveTrain(train: TrackedTrain): LiveTrain {
-    const { trainId, lineId, direction, isRushHourPlus, observationTime, stationIds, circuitIndex } = train;
-    const stationId = getElement(stationIds, 0);
-    const stopTimes = circuitIndex === 0 ? [{ stationId, arrivalTime: observationTime }] : [];
-    let arrivalTime = Math.max(train.circuitEntryTime, observationTime - (circuitIndex === 0 ? 30 * SECOND_MS : 0));
-    listPathSegments(layout, stationIds).forEach((segment, index) => {
-      const range = { segment, startIndex: index === 0 ? circuitIndex : 0, endIndex: segment.circuitIds.length };
-      arrivalTime += Math.ceil(travelTimes.getRangeSeconds(range)) * SECOND_MS;
-      stopTimes.push({ stationId: segment.toStationId, arrivalTime });
+  function buildContext(currentTime: number): PredictionContext {
+    return buildPredictionContext({
+      currentTime,
+      layout,
+      lines,
+      travelTimes,
+      tripUpdates,
+      plannedTrips: listTrips(currentTime),
     });
-    const nextStop = getElement(stopTimes, 0);
-    return {
-      trainId,
-      lineId,
-      direction,
-      isRushHourPlus,
-      observationTime,
-      stopTimes,
-      cars: train.carCount,
-      scheduledTripId: null,
-      endStationId: getElement(stationIds, -1),
-      lastStationId: circuitIndex === 0 ? (train.previousStationId ?? stationId) : stationId,
-      nextStationId: nextStop.stationId,
-      secondsToNext: (nextStop.arrivalTime - observationTime) / SECOND_MS,
-    };
   }
 
   return {
-    applyTripUpdates() {},
-    applyTrainPositions(response) {
-      if (response.rows.length === 0) return { isObservation: false, accuracySamples: [] };
-      const trains = trackTrains({ layout, lines: gtfs.lines }, state.trains, response);
-      state = { ...state, trains, observationTime: response.fetchTime };
-      return { isObservation: true, accuracySamples: [] };
+    applyTripUpdates(response) {
+      tripUpdates = response.rows;
     },
-    buildForecast: currentTime => ({
-      observationTime: state.observationTime,
-      trains: state.trains.filter(train => train.isInService).map(buildLiveTrain),
-      operatorTrainIds: Object.fromEntries(state.trains.map(train => [train.trainId, train.operatorTrainId])),
-      pendingRuns: [],
-      supersededTripIds: [],
-      segments: gtfs.lines.flatMap(line =>
-        [...new Set(line.stationOrder.flatMap(order => listPathSegments(layout, order.stationIds)))].map(segment => ({
-          lineId: line.id,
-          direction: segment.direction,
-          fromStationId: segment.fromStationId,
-          toStationId: segment.toStationId,
-          typicalSeconds: Math.round(travelTimes.getSegmentSeconds(segment)),
-          currentSeconds: Math.round(travelTimes.getSegmentSeconds(segment)),
-          ratio: 1,
-          band: 'nodata' as const,
-          updatedAt: formatIsoTime(currentTime),
-        }))
-      ),
-    }),
+
+    applyTrainPositions(response) {
+      const context = buildContext(response.fetchTime);
+      const reportsHash = createHash('sha256').update(JSON.stringify(response.rows)).digest('base64');
+      const hasNews = response.rows.length > 0 && reportsHash !== state.reportsHash;
+      if (!hasNews && isServiceRunning(context, response.rows)) return { isObservation: false, accuracySamples: [] };
+
+      const history = state.traversalsBySegmentId;
+      const previousTrainsById = new Map(state.trains.map(train => [train.trainId, train]));
+      const movements = trackTrains(context, state.trains, response).map(train =>
+        measureMovement(context, previousTrainsById.get(train.trainId), train)
+      );
+      for (const movement of movements) learnFromMovement(context, history, movement, learningRates);
+
+      const trains = matchTrips(
+        context,
+        movements.map(movement => learnPace(context, history, movement))
+      );
+      const passages = movements.flatMap(movement => movement.passages);
+      state = {
+        observationTime: response.fetchTime,
+        reportsHash,
+        trains,
+        traversalsBySegmentId: recordPassages(history, passages),
+      };
+      return {
+        isObservation: true,
+        accuracySamples: passages.flatMap(passage => accuracyMonitor.scorePassage(passage)),
+      };
+    },
+
+    buildForecast(currentTime) {
+      const context = buildContext(currentTime);
+      const forecast = buildForecast(context, state);
+      accuracyMonitor.recordForecast(context, forecast);
+      return forecast;
+    },
+
     exportTrackingState: () => state,
     exportCalibration: () => travelTimes.exportCalibration(),
   };
+}
+
+/** Overnight, a feed that is empty or does not change is correct. */
+function isServiceRunning({ trips, currentTime }: PredictionContext, reports: TrainReport[]): boolean {
+  return (
+    reports.some(carriesPassengers) || trips.some(trip => trip.startTime <= currentTime && currentTime <= trip.endTime)
+  );
 }

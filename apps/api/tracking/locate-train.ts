@@ -1,11 +1,12 @@
-import { getElement, type Direction, type Line } from '@pylon/core';
-import type { TrainReport } from '../feeds/operator-feed';
+import { getElement, type Line } from '@pylon/core';
+import type { TrainReport, TripUpdate } from '../feeds/operator-feed';
 import type { TrackLayout } from './track-layout';
 import type { TrackedTrain } from './tracking-state';
 
-export interface RailNetwork {
+export interface TrackingContext {
   layout: TrackLayout;
   lines: Line[];
+  tripUpdatesByOperatorTrainId: Map<string | null, TripUpdate[]>;
 }
 
 /** Where a train is and where it is going. */
@@ -17,30 +18,53 @@ export type TrainLocation = Pick<
 /** A train's position, with one of the paths that lead from it to an end of the track. */
 type Candidate = Omit<TrainLocation, 'lineId'>;
 
-/**
- * Places `report` on the track, heading in `direction`, and repairs a missing or impossible line or destination.
- * Returns undefined on a circuit outside the main line.
- */
-export function locateTrain(
-  { layout, lines }: RailNetwork,
-  report: TrainReport,
-  direction: Direction,
-  previous: TrackedTrain | undefined
-): TrainLocation | undefined {
-  const candidates = listCandidates(layout, report.circuitId, direction);
-  const knownLine = lines.find(line => line.id === (report.lineId ?? previous?.lineId));
-  const previousEndStationId = previous?.direction === direction ? previous.stationIds.at(-1) : undefined;
-  const location =
-    endAtStation(candidates, report.destinationStationId) ??
-    endAtStation(candidates, previousEndStationId) ??
-    endAtTerminal(candidates, knownLine ? [knownLine, ...lines] : lines);
-  if (!location) return undefined;
-
-  const line = knownLine ?? lines.find(line => servesStations(line, location.stationIds));
-  return line && { ...location, lineId: line.id };
+interface Destination {
+  lineId: string | null;
+  stationId: string | null | undefined;
 }
 
-function listCandidates(layout: TrackLayout, circuitId: number, direction: Direction): Candidate[] {
+/**
+ * Places `report` on the track. A missing or unreachable destination is replaced by that of the train's trip update,
+ * that of its `run` so far, or the terminal of its line. Returns undefined on a circuit outside the main line.
+ */
+export function locateTrain(
+  context: TrackingContext,
+  report: TrainReport,
+  run?: TrackedTrain
+): TrainLocation | undefined {
+  const candidates = filterOwnBranch(context.lines, listCandidates(context.layout, report), report.lineId, run);
+  for (const destination of listDestinations(context, report, run)) {
+    const candidate = endAtStation(candidates, destination.stationId);
+    const line = candidate && findLine(context.lines, destination.lineId, candidate.stationIds);
+    if (line) return { ...candidate, lineId: line.id };
+  }
+  return undefined;
+}
+
+/** Lists the train's possible destinations, the most reliable first. */
+function listDestinations(context: TrackingContext, report: TrainReport, run?: TrackedTrain): Destination[] {
+  const lineId = report.lineId ?? run?.lineId ?? null;
+  const tripDestinations = (context.tripUpdatesByOperatorTrainId.get(report.operatorTrainId) ?? [])
+    .filter(update => update.direction === report.direction)
+    .map(update => ({
+      lineId: update.lineId,
+      stationId: update.stopTimeUpdates.findLast(stop => !stop.isSkipped)?.stationId,
+    }));
+  const terminals = context.lines.flatMap(line =>
+    line.stationOrder
+      .filter(order => order.direction === report.direction)
+      .map(order => ({ lineId: line.id, stationId: order.stationIds.at(-1) }))
+  );
+  return [
+    { lineId, stationId: report.destinationStationId },
+    ...tripDestinations,
+    { lineId, stationId: run?.stationIds.at(-1) },
+    ...terminals.filter(terminal => terminal.lineId === lineId),
+    ...terminals.map(({ stationId }) => ({ lineId: null, stationId })),
+  ];
+}
+
+function listCandidates(layout: TrackLayout, { circuitId, direction }: TrainReport): Candidate[] {
   const { positionsByCircuitId, pathsByStationId } = layout.graphs[direction];
   return (positionsByCircuitId.get(circuitId) ?? []).flatMap(
     ({ stationId, nextStationId, circuitIndex, isOnOppositeTrack }) =>
@@ -48,6 +72,19 @@ function listCandidates(layout: TrackLayout, circuitId: number, direction: Direc
         .filter(stationIds => nextStationId === null || stationIds[1] === nextStationId)
         .map(stationIds => ({ direction, stationIds, circuitIndex, isOnOppositeTrack }))
   );
+}
+
+/** Past a merge, a circuit does not tell which branch the train came from, but its run or its line does. */
+function filterOwnBranch(
+  lines: Line[],
+  candidates: Candidate[],
+  lineId: string | null,
+  run?: TrackedTrain
+): Candidate[] {
+  const ownStationIds =
+    run?.stationIds ?? lines.find(line => line.id === lineId)?.stationOrder.flatMap(order => order.stationIds);
+  const ownCandidates = candidates.filter(candidate => ownStationIds?.includes(getElement(candidate.stationIds, 0)));
+  return ownCandidates.length > 0 ? ownCandidates : candidates;
 }
 
 /** Finds the candidate that reaches `endStationId`, and cuts its path there. */
@@ -60,17 +97,15 @@ function endAtStation(candidates: Candidate[], endStationId: string | null | und
   return undefined;
 }
 
-function endAtTerminal(candidates: Candidate[], lines: Line[]): Candidate | undefined {
-  for (const { direction, stationIds } of lines.flatMap(line => line.stationOrder)) {
-    const candidatesOnBranch = candidates.filter(
-      candidate => candidate.direction === direction && stationIds.includes(getElement(candidate.stationIds, 0))
-    );
-    const location = endAtStation(candidatesOnBranch, stationIds.at(-1));
-    if (location) return location;
-  }
-  return undefined;
+/** Keeps `lineId` if that line serves either end of the path, as it does for a diverted train. */
+function findLine(lines: Line[], lineId: string | null, stationIds: string[]): Line | undefined {
+  const endIds = [getElement(stationIds, 0), getElement(stationIds, -1)];
+  return (
+    lines.find(line => line.id === lineId && endIds.some(id => servesStation(line, id))) ??
+    lines.find(line => endIds.every(id => servesStation(line, id)))
+  );
 }
 
-function servesStations(line: Line, stationIds: string[]): boolean {
-  return line.stationOrder.some(order => stationIds.every(stationId => order.stationIds.includes(stationId)));
+function servesStation(line: Line, stationId: string): boolean {
+  return line.stationOrder.some(order => order.stationIds.includes(stationId));
 }

@@ -1,5 +1,5 @@
 import { getElement } from '@pylon/core';
-import { getSegmentId, type TrackLayout, type TrackSegment } from './track-layout';
+import { findPath, getSegmentId, type TrackLayout, type TrackSegment } from './track-layout';
 import type { TrackedTrain } from './tracking-state';
 
 type Position = Pick<TrackedTrain, 'direction' | 'stationIds' | 'circuitIndex'>;
@@ -19,15 +19,14 @@ export function listPathSegments(layout: TrackLayout, stationIds: string[]): Tra
     );
 }
 
-/** Finds the circuits that a train clears on its way from `start` to `end`. Undefined unless `end` is at or ahead of `start`. */
+/** Finds the circuits that a train clears between two positions. Undefined unless `end` is at or ahead of `start`. */
 export function findRangesBetween(layout: TrackLayout, start: Position, end: Position): CircuitRange[] | undefined {
   if (start.direction !== end.direction) return undefined;
   const endStationId = getElement(end.stationIds, 0);
-  const paths = layout.graphs[start.direction].pathsByStationId.get(getElement(start.stationIds, 0));
-  const path = paths?.find(stationIds => stationIds.includes(endStationId));
+  const path = findPath(layout.graphs[start.direction], getElement(start.stationIds, 0), endStationId);
   if (!path) return undefined;
 
-  const passedStationIds = path.slice(0, path.indexOf(endStationId));
+  const passedStationIds = path.slice(0, -1);
   if (passedStationIds.length === 0 && end.circuitIndex < start.circuitIndex) return undefined;
   return listPathSegments(layout, [...passedStationIds, ...end.stationIds.slice(0, 2)])
     .map((segment, index) => ({
@@ -38,8 +37,14 @@ export function findRangesBetween(layout: TrackLayout, start: Position, end: Pos
     .filter(range => range.endIndex > range.startIndex);
 }
 
-/** Counts the circuits between two positions, whichever is ahead. Infinite if neither leads to the other. */
-export function countCircuitsBetween(layout: TrackLayout, first: Position, second: Position): number {
-  const ranges = findRangesBetween(layout, first, second) ?? findRangesBetween(layout, second, first);
-  return ranges?.reduce((count, range) => count + range.endIndex - range.startIndex, 0) ?? Infinity;
+/** Counts the circuits from `start` to `end`: negative if `end` is behind, and infinite if it is on other track. */
+export function countCircuitsMoved(layout: TrackLayout, start: Position, end: Position): number {
+  const forwardRanges = findRangesBetween(layout, start, end);
+  if (forwardRanges) return countCircuits(forwardRanges);
+  const backwardRanges = findRangesBetween(layout, end, start);
+  return backwardRanges ? -countCircuits(backwardRanges) : Infinity;
+}
+
+function countCircuits(ranges: CircuitRange[]): number {
+  return ranges.reduce((count, range) => count + range.endIndex - range.startIndex, 0);
 }

@@ -18,7 +18,7 @@ export interface TrackSegment {
   circuitIds: number[];
 }
 
-export interface TrackPosition {
+interface TrackPosition {
   /** The station at which a train stands, or which it last departed. */
   stationId: string;
   /** Null at a platform. */
@@ -29,7 +29,7 @@ export interface TrackPosition {
 }
 
 /** The whole network as a train that runs in one direction meets it. */
-export interface TrackGraph {
+interface TrackGraph {
   /** A circuit between a station and a junction has one position for each branch. */
   positionsByCircuitId: Map<number, TrackPosition[]>;
   /** The stations from a station to each end of the track ahead of it. */
@@ -40,17 +40,39 @@ export interface TrackGraph {
 export interface TrackLayout {
   graphs: Record<Direction, TrackGraph>;
   segmentsById: Map<string, TrackSegment>;
+  /** In topological order: a platform comes after every platform that leads to it. */
+  segmentsByEndPlatformId: Map<string, TrackSegment[]>;
 }
 
 export function getSegmentId(fromStationId: string, toStationId: string): string {
   return `${fromStationId}>${toStationId}`;
 }
 
+/** A platform is one side of a station: its code and a direction. */
+export function getPlatformId(stationId: string, direction: Direction): string {
+  return `${stationId}/${direction}`;
+}
+
+/** Finds the stations from `fromStationId` to `toStationId`, both included. */
+export function findPath(graph: TrackGraph, fromStationId: string, toStationId: string): string[] | undefined {
+  const path = graph.pathsByStationId.get(fromStationId)?.find(stationIds => stationIds.includes(toStationId));
+  return path?.slice(0, path.indexOf(toStationId) + 1);
+}
+
 /** Joins all routes into one graph, because trains run beyond the route that WMATA lists for their line. */
 export function buildTrackLayout(routes: StandardRoute[]): TrackLayout {
   const graphs = { 1: buildTrackGraph(routes, 1), 2: buildTrackGraph(routes, 2) };
-  const segments = [...graphs[1].segments, ...graphs[2].segments];
-  return { graphs, segmentsById: new Map(segments.map(segment => [segment.id, segment])) };
+  function countStationsAhead({ direction, toStationId }: TrackSegment): number {
+    return Math.max(...(graphs[direction].pathsByStationId.get(toStationId) ?? []).map(path => path.length));
+  }
+  const segments = [...graphs[1].segments, ...graphs[2].segments].sort(
+    (first, second) => countStationsAhead(second) - countStationsAhead(first)
+  );
+  return {
+    graphs,
+    segmentsById: new Map(segments.map(segment => [segment.id, segment])),
+    segmentsByEndPlatformId: groupBy(segments, segment => getPlatformId(segment.toStationId, segment.direction)),
+  };
 }
 
 function buildTrackGraph(routes: StandardRoute[], direction: Direction): TrackGraph {

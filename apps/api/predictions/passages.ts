@@ -1,0 +1,69 @@
+import { getElement, SECOND_MS } from '@pylon/core';
+import { findRangesBetween, type CircuitRange } from '../tracking/movement';
+import type { TrackSegment } from '../tracking/track-layout';
+import { MAX_SIGHTING_GAP_MS } from '../tracking/track-trains';
+import type { TrackedTrain } from '../tracking/tracking-state';
+import { isAtFirstStation, isInService, isParked } from '../tracking/train-status';
+import type { PredictionContext } from './prediction-context';
+import { getSum } from './statistics';
+
+/** A train's arrival at the end of a segment. */
+export interface Passage {
+  trainId: string;
+  segment: TrackSegment;
+  endTime: number;
+  /** The time over the whole segment, or null if it was not observed in normal service. */
+  seconds: number | null;
+}
+
+/** What a train did between two of its sightings. */
+export interface Movement {
+  /** The train after the movement. */
+  train: TrackedTrain;
+  ranges: CircuitRange[];
+  /** The time spent on `ranges`, or null if it includes a layover, an offload or an outage of the feed. */
+  seconds: number | null;
+  passages: Passage[];
+}
+
+/** Times the stations that a train reached between two polls, by sharing the elapsed time among the circuits. */
+export function measureMovement(
+  { layout, travelTimes }: PredictionContext,
+  previous: TrackedTrain | undefined,
+  train: TrackedTrain
+): Movement {
+  const ranges = (previous && findRangesBetween(layout, previous, train)) ?? [];
+  if (!previous || ranges.length === 0) return { train, ranges, seconds: null, passages: [] };
+
+  const typicalSeconds = getSum(ranges.map(range => travelTimes.getRangeSeconds(range)));
+  const elapsedSeconds = Math.max(0, train.circuitEntryTime - previous.circuitEntryTime) / SECOND_MS;
+  const seconds = isInterrupted(previous, train) || isAtFirstStation(previous) ? null : elapsedSeconds;
+  const scale = (seconds ?? Math.min(typicalSeconds, elapsedSeconds)) / typicalSeconds;
+
+  let time = train.circuitEntryTime - scale * typicalSeconds * SECOND_MS;
+  let { stationArrivalTime, previousStationId } = previous;
+  if (isAtFirstStation(previous)) {
+    // A typical dwell takes the place of the layover.
+    const stationRange = { segment: getElement(ranges, 0).segment, startIndex: 0, endIndex: previous.circuitIndex };
+    stationArrivalTime =
+      train.circuitEntryTime - (typicalSeconds + travelTimes.getRangeSeconds(stationRange)) * SECOND_MS;
+  } else if (isInterrupted(previous, train)) {
+    stationArrivalTime = null;
+  }
+
+  const passages: Passage[] = [];
+  for (const range of ranges.filter(({ segment, endIndex }) => endIndex === segment.circuitIds.length)) {
+    time = Math.round(time + scale * travelTimes.getRangeSeconds(range) * SECOND_MS);
+    const segmentSeconds = stationArrivalTime === null ? null : Math.round((time - stationArrivalTime) / SECOND_MS);
+    passages.push({ trainId: train.trainId, segment: range.segment, endTime: time, seconds: segmentSeconds });
+    stationArrivalTime = time;
+    previousStationId = range.segment.fromStationId;
+  }
+  return { train: { ...train, stationArrivalTime, previousStationId }, ranges, seconds, passages };
+}
+
+function isInterrupted(previous: TrackedTrain, train: TrackedTrain): boolean {
+  return (
+    isParked(previous) || !isInService(train) || train.observationTime - previous.observationTime > MAX_SIGHTING_GAP_MS
+  );
+}

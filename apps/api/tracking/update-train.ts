@@ -1,0 +1,153 @@
+import { getElement, SECOND_MS } from '@pylon/core';
+import type { TrainReport } from '../feeds/operator-feed';
+import { locateTrain, type TrackingContext, type TrainLocation } from './locate-train';
+import { countCircuitsMoved } from './movement';
+import type { TrackedTrain } from './tracking-state';
+import { hasFinishedRun, isInService } from './train-status';
+
+/** A report that contradicts the train's history is believed once it has lasted this long. */
+const DEBOUNCE_MS = 90 * SECOND_MS;
+
+/** A train covers several circuits, and a standing one is reported on any of them. */
+const MAX_BACKWARD_CIRCUIT_COUNT = 2;
+
+/** Above the rate of a train at full speed over short circuits. */
+const MAX_CIRCUITS_PER_SECOND = 0.5;
+const CIRCUIT_COUNT_TOLERANCE = 10;
+
+export interface Sighting extends TrainReport {
+  time: number;
+}
+
+export function carriesPassengers({ serviceType }: TrainReport): boolean {
+  return serviceType === 'normal' || serviceType === 'special';
+}
+
+/** Begins a run with a new id. Returns undefined for a train without passengers or outside the main line. */
+export function startRun(context: TrackingContext, sighting: Sighting): TrackedTrain | undefined {
+  const location = carriesPassengers(sighting) ? locateTrain(context, sighting) : undefined;
+  if (!location) return undefined;
+  const { operatorTrainId, trainNumber, carCount, isRushHourPlus, time } = sighting;
+  return {
+    ...location,
+    ...getCircuitTimes(sighting),
+    trainId: `${operatorTrainId}-${Math.floor(time / SECOND_MS).toString(36)}`,
+    operatorTrainId,
+    trainNumber,
+    carCount,
+    isRushHourPlus,
+    inServiceTime: time,
+    scheduledTripId: null,
+    originStationId: null,
+    runStartTime: time,
+    previousStationId: null,
+    stationArrivalTime: null,
+    observationTime: time,
+    paceSeconds: 0,
+  };
+}
+
+/** Returns the train's state after `sighting`: the same run, a new one, or undefined when it has left service. */
+export function updateTrain(
+  context: TrackingContext,
+  train: TrackedTrain,
+  sighting: Sighting
+): TrackedTrain | undefined {
+  const report = { ...omitDestination(sighting, train.originStationId), direction: train.direction };
+  const location = locateTrain(context, report, train);
+  if (!location) return leaveMainLine(train, sighting);
+
+  const isPlausible = isPlausibleMove(context, train, location, sighting.time);
+  if (sighting.direction !== train.direction && (!isPlausible || train.stationIds.length <= 2)) {
+    return turnBack(context, train, sighting);
+  }
+  if (isPlausible) return moveTrain(context, updateIdentity(train, sighting), location, sighting);
+  return sighting.time - train.observationTime < DEBOUNCE_MS ? train : startRun(context, sighting);
+}
+
+export function isPlausibleMove(
+  context: TrackingContext,
+  train: TrackedTrain,
+  location: TrainLocation,
+  time: number
+): boolean {
+  const circuitCount = countCircuitsMoved(context.layout, train, location);
+  const elapsedSeconds = (time - train.circuitEntryTime) / SECOND_MS - train.secondsOnCircuit;
+  const maxCircuitCount = CIRCUIT_COUNT_TOLERANCE + MAX_CIRCUITS_PER_SECOND * elapsedSeconds;
+  return circuitCount >= -MAX_BACKWARD_CIRCUIT_COUNT && circuitCount <= maxCircuitCount;
+}
+
+/** After a turn-back, the feed shows the previous run's destination for up to several stations. */
+function omitDestination(sighting: Sighting, staleStationId: string | null): Sighting {
+  return sighting.destinationStationId === staleStationId ? { ...sighting, destinationStationId: null } : sighting;
+}
+
+/** On a crossover or a pocket track, a train in service keeps its last position on the main line. */
+function leaveMainLine(train: TrackedTrain, sighting: Sighting): TrackedTrain | undefined {
+  const secondsOnCircuit = Math.max(train.secondsOnCircuit, sighting.secondsAtLocation);
+  const updatedTrain = { ...updateIdentity(train, sighting), secondsOnCircuit };
+  return isInService(updatedTrain) ? updatedTrain : undefined;
+}
+
+function turnBack(context: TrackingContext, train: TrackedTrain, sighting: Sighting): TrackedTrain | undefined {
+  const endStationId = getElement(train.stationIds, -1);
+  const run = startRun(context, omitDestination(sighting, endStationId));
+  const isLeavingPocketTrack = hasFinishedRun(train) && run?.stationIds[1] === endStationId;
+  if (isLeavingPocketTrack) return updateIdentity(train, sighting);
+  return run && { ...run, originStationId: endStationId, carCount: run.carCount || train.carCount };
+}
+
+function moveTrain(
+  context: TrackingContext,
+  train: TrackedTrain,
+  reportedLocation: TrainLocation,
+  sighting: Sighting
+): TrackedTrain {
+  const location = stopAtEndStation(train, reportedLocation, sighting);
+  const circuitCount = countCircuitsMoved(context.layout, train, location);
+  if (circuitCount > 0) return { ...train, ...location, ...getCircuitTimes(sighting) };
+
+  // A step backward restarts no timer, and does not undo an arrival at a station.
+  const keptLocation = location.stationIds[0] === train.stationIds[0] ? location : train;
+  const circuitEntryTime =
+    (keptLocation.circuitIndex === 0 ? train.stationArrivalTime : null) ?? train.circuitEntryTime;
+  return {
+    ...train,
+    ...keptLocation,
+    circuitEntryTime,
+    secondsOnCircuit: (sighting.time - circuitEntryTime) / SECOND_MS,
+  };
+}
+
+/** A train that runs past its end station toward a pocket track has finished its run at that station. */
+function stopAtEndStation(train: TrackedTrain, location: TrainLocation, sighting: Sighting): TrainLocation {
+  const stationId = getElement(location.stationIds, 0);
+  const isPastEnd = stationId === sighting.destinationStationId && stationId === train.stationIds.at(-1);
+  return isPastEnd ? { ...location, stationIds: [stationId], circuitIndex: 0 } : location;
+}
+
+function getCircuitTimes({
+  time,
+  secondsAtLocation,
+}: Sighting): Pick<TrackedTrain, 'circuitEntryTime' | 'secondsOnCircuit'> {
+  return { circuitEntryTime: time - secondsAtLocation * SECOND_MS, secondsOnCircuit: secondsAtLocation };
+}
+
+function updateIdentity(train: TrackedTrain, sighting: Sighting): TrackedTrain {
+  return {
+    ...train,
+    operatorTrainId: sighting.operatorTrainId,
+    trainNumber: sighting.trainNumber,
+    carCount: sighting.carCount || train.carCount,
+    isRushHourPlus: sighting.isRushHourPlus,
+    inServiceTime: getInServiceTime(train, sighting),
+    observationTime: sighting.time,
+  };
+}
+
+/** An offloaded train is renumbered. One that keeps its number is usually back in service at the next poll. */
+function getInServiceTime({ inServiceTime, trainNumber }: TrackedTrain, sighting: Sighting): number | null {
+  if (carriesPassengers(sighting)) return sighting.time;
+  if (inServiceTime === null || sighting.trainNumber !== trainNumber) return null;
+  return sighting.time - inServiceTime < DEBOUNCE_MS ? inServiceTime : null;
+}
