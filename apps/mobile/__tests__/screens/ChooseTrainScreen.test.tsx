@@ -3,6 +3,7 @@ import { openTripTracker } from '@/test/open-trip-tracker';
 import { pressButton, renderApp } from '@/test/render-app';
 import type { TestDeviceOptions } from '@/test/test-device';
 import { runTrains, TWO_LEG_TRIP } from '@/test/two-leg-ride';
+import { waitForResponses } from '@/test/wait-for-responses';
 
 async function renderAppAtMinute(minute: number, options?: TestDeviceOptions) {
   const app = await renderApp({ favorites: [{ ...TWO_LEG_TRIP, name: 'Commute', isFavorite: true }], ...options });
@@ -17,9 +18,10 @@ async function openAlreadyRiding() {
 
 describe('"Already riding"', () => {
   it('lists only the trains that are on the route, in the direction of travel', async () => {
-    await renderAppAtMinute(16);
+    const app = await renderAppAtMinute(16);
 
     await openAlreadyRiding();
+    await waitForResponses(app);
 
     const rows = await screen.findAllByHintText('Tracks this train');
     expect(rows.map(row => row.props.accessibilityLabel)).toEqual([
