@@ -10,6 +10,11 @@ import type { SharedState, StateStore } from './state-store';
 /** Learned times change over days, so a crash that loses this much of them costs nothing. */
 const CALIBRATION_INTERVAL_MS = 5 * MINUTE_MS;
 
+/** Trip ids recur every day, so the last cancellations of a failing feed must not apply indefinitely. */
+const MAX_TRIP_UPDATES_AGE_MS = 30 * MINUTE_MS;
+
+const NO_TRIP_UPDATES: FeedResponse<TripUpdate> = { rows: [], droppedRowCount: 0, fetchTime: 0 };
+
 interface ForecastPublisherOptions {
   store: StateStore;
   metrics: FeedMetrics;
@@ -28,7 +33,7 @@ export function createForecastPublisher(options: ForecastPublisherOptions): Fore
   const { store, metrics, clock, logger } = options;
   let engine: PredictionEngine | undefined;
   let engineInputs: Pick<SharedState, 'gtfs' | 'standardRoutes'> = {};
-  let tripUpdates: FeedResponse<TripUpdate> | undefined;
+  let tripUpdates = NO_TRIP_UPDATES;
   let calibrationTime = clock();
 
   /** Replaces the engine when the static data has changed. */
@@ -40,7 +45,6 @@ export function createForecastPublisher(options: ForecastPublisherOptions): Fore
     const latestCalibration = engine?.exportCalibration() ?? calibration;
     engine = createPredictionEngine({ gtfs, standardRoutes, trackingState, calibration: latestCalibration });
     engineInputs = { gtfs, standardRoutes };
-    if (tripUpdates) engine.applyTripUpdates(tripUpdates);
     return engine;
   }
 
@@ -62,11 +66,12 @@ export function createForecastPublisher(options: ForecastPublisherOptions): Fore
   return {
     applyTripUpdates(response) {
       tripUpdates = response;
-      engine?.applyTripUpdates(response);
     },
 
     applyTrainPositions(response) {
       const engine = getEngine();
+      if (clock() - tripUpdates.fetchTime > MAX_TRIP_UPDATES_AGE_MS) tripUpdates = NO_TRIP_UPDATES;
+      engine.applyTripUpdates(tripUpdates);
       const { isObservation, accuracySamples } = engine.applyTrainPositions(response);
       metrics.recordAccuracy(accuracySamples);
       if (isObservation) {

@@ -66,7 +66,7 @@ describe('after a restart', () => {
     const [{ typicalSeconds }] = await firstReplica.getJson('/segments');
     await firstReplica.close();
     const [{ body }] = await deployment.queryRows(`SELECT body FROM documents WHERE name = 'calibration'`);
-    for (const circuitSeconds of Object.values(body)) circuitSeconds[0] += 30;
+    for (const circuitSeconds of Object.values(body.circuitSeconds)) circuitSeconds[0] += 30;
     await deployment.queryRows(`UPDATE documents SET body = $1 WHERE name = 'calibration'`, [body]);
 
     const secondReplica = await startReplica(deployment);

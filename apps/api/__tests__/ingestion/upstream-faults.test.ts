@@ -77,6 +77,24 @@ test('truncated trip updates do not stop live predictions', async ({ deployment 
   expect(await getPredictionKinds(server)).toContain('live');
 });
 
+test('a cancellation expires after 30 min without trip updates', async ({ deployment }) => {
+  // The Red Line's 13:00 departure from Shady Grove.
+  const trip = { tripId: '1013_1', routeId: 'RED', scheduleRelationship: 'CANCELED' };
+  deployment.wmata.setResponse('trip-updates', { body: encodeTripUpdates([{ trip }]) });
+  const server = await deployment.startLiveReplica({ repeatedFeeds: ['train-positions', 'trip-updates'] });
+  await waitForPoll(deployment, 'trip-updates');
+  deployment.wmata.setResponse('trip-updates', BAD_GATEWAY);
+  await waitForPoll(deployment, 'trip-updates');
+
+  async function listTripIdsAfter(durationMs) {
+    advanceTrains(deployment, durationMs);
+    await waitForPoll(deployment, 'train-positions');
+    return (await server.getJson('/predictions?stationId=A15')).map(row => row.scheduledTripId);
+  }
+  expect(await listTripIdsAfter(30 * MINUTE_MS)).not.toContain('1013');
+  expect(await listTripIdsAfter(5 * SECOND_MS)).toContain('1013');
+});
+
 describe('alerts and outages', () => {
   test.for([
     ['/alerts', 'incidents', BAD_GATEWAY],
