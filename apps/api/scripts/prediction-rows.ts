@@ -20,7 +20,7 @@ export const PREDICTION_COLUMNS = [
 /** A prediction under WMATA's own ids, either of which may be empty. Times are Unix seconds. */
 export type PredictionRow = Record<(typeof PREDICTION_COLUMNS)[number], string>;
 
-interface PredictionLister {
+export interface PredictionLister {
   /** Lists what `/predictions` would answer for every station. */
   listArrivals(forecast: Forecast, currentTime: number): Arrival[];
   listRows(forecast: Forecast, currentTime: number): PredictionRow[];
