@@ -1,5 +1,5 @@
 import { getElement, MINUTE_MS, SECOND_MS } from '@pylon/core';
-import type { TrackSegment } from '../tracking/track-layout';
+import { findNextSegment, reverseDirection, type TrackSegment } from '../tracking/track-layout';
 import type { TrackedTrain } from '../tracking/tracking-state';
 import type { Departure } from './assign-departures';
 import type { PlannedTrip } from './planned-trips';
@@ -9,6 +9,9 @@ import { clampValue, getSmoothMaximum } from './statistics';
 /** The shortest times from arrival to departure. Before the end of the track, a train reverses in a pocket track. */
 const PLATFORM_TURN_BACK_MS = 70 * SECOND_MS;
 const POCKET_TURN_BACK_MS = 400 * SECOND_MS;
+
+/** The shortest time from entering a pocket track to departing the platform. */
+const POCKET_EXIT_MS = 330 * SECOND_MS;
 
 /** A train reports its new direction at least this long before it departs. */
 const MIN_NOTICE_MS = 40 * SECOND_MS;
@@ -20,14 +23,25 @@ const EVEN_SPACING_WEIGHT = 0.3;
 const MAX_UNEVENNESS_MS = 3 * MINUTE_MS;
 
 /** Returns the earliest departure of `train` after it reaches its end station at `arrivalTime`. */
-export function getReadyTime(
+export function getInboundReadyTime(
   { layout, currentTime }: PredictionContext,
   train: TrackedTrain,
   arrivalTime: number
 ): number {
-  const pathsAhead = layout.graphs[train.direction].pathsByStationId.get(getElement(train.stationIds, -1)) ?? [];
-  const turnBackMs = pathsAhead.some(path => path.length > 1) ? POCKET_TURN_BACK_MS : PLATFORM_TURN_BACK_MS;
-  return Math.max(arrivalTime + turnBackMs, currentTime + MIN_NOTICE_MS);
+  const isShortTurn = findNextSegment(layout.graphs[train.direction], getElement(train.stationIds, -1)) !== undefined;
+  return Math.max(
+    arrivalTime + (isShortTurn ? POCKET_TURN_BACK_MS : PLATFORM_TURN_BACK_MS),
+    currentTime + MIN_NOTICE_MS
+  );
+}
+
+/** Returns the earliest departure of a train that has begun its run, at the platform or in a pocket track. */
+export function getOutboundReadyTime({ layout, currentTime }: PredictionContext, train: TrackedTrain): number {
+  const { originStationId, direction, runStartTime } = train;
+  const isShortTurn =
+    originStationId !== null &&
+    findNextSegment(layout.graphs[reverseDirection(direction)], originStationId) !== undefined;
+  return Math.max(runStartTime + (isShortTurn ? POCKET_EXIT_MS : 0), currentTime);
 }
 
 /** Estimates a departure onto `segment` as the later of the trip's usual time and the time at which its train is ready. */

@@ -3,7 +3,7 @@ import { findRangesBetween, type CircuitRange } from '../tracking/movement';
 import type { TrackSegment } from '../tracking/track-layout';
 import { MAX_SIGHTING_GAP_MS } from '../tracking/track-trains';
 import type { TrackedTrain } from '../tracking/tracking-state';
-import { isAtFirstStation, isInService, isParked } from '../tracking/train-status';
+import { isAtFirstStation, isInService, PARKED_SECONDS } from '../tracking/train-status';
 import type { PredictionContext } from './prediction-context';
 import { getSum } from './statistics';
 
@@ -37,7 +37,8 @@ export function measureMovement(
 
   const typicalSeconds = getSum(ranges.map(range => travelTimes.getRangeSeconds(range)));
   const elapsedSeconds = Math.max(0, train.circuitEntryTime - previous.circuitEntryTime) / SECOND_MS;
-  const seconds = isInterrupted(previous, train) || isAtFirstStation(previous) ? null : elapsedSeconds;
+  const isAfterOutage = train.observationTime - previous.observationTime > MAX_SIGHTING_GAP_MS;
+  const seconds = isAfterOutage || isAtFirstStation(previous) || !isInService(train) ? null : elapsedSeconds;
   const scale = (seconds ?? Math.min(typicalSeconds, elapsedSeconds)) / typicalSeconds;
 
   let time = train.circuitEntryTime - scale * typicalSeconds * SECOND_MS;
@@ -47,14 +48,14 @@ export function measureMovement(
     const stationRange = { segment: getElement(ranges, 0).segment, startIndex: 0, endIndex: previous.circuitIndex };
     stationArrivalTime =
       train.circuitEntryTime - (typicalSeconds + travelTimes.getRangeSeconds(stationRange)) * SECOND_MS;
-  } else if (isInterrupted(previous, train)) {
+  } else if (isAfterOutage) {
     stationArrivalTime = null;
   }
 
   const passages: Passage[] = [];
   for (const range of ranges.filter(({ segment, endIndex }) => endIndex === segment.circuitIds.length)) {
     time = Math.round(time + scale * travelTimes.getRangeSeconds(range) * SECOND_MS);
-    const segmentSeconds = stationArrivalTime === null ? null : Math.round((time - stationArrivalTime) / SECOND_MS);
+    const segmentSeconds = getTraversalSeconds(train, stationArrivalTime, time);
     passages.push({ trainId: train.trainId, segment: range.segment, endTime: time, seconds: segmentSeconds });
     stationArrivalTime = time;
     previousStationId = range.segment.fromStationId;
@@ -62,8 +63,8 @@ export function measureMovement(
   return { train: { ...train, stationArrivalTime, previousStationId }, ranges, seconds, passages };
 }
 
-function isInterrupted(previous: TrackedTrain, train: TrackedTrain): boolean {
-  return (
-    isParked(previous) || !isInService(train) || train.observationTime - previous.observationTime > MAX_SIGHTING_GAP_MS
-  );
+function getTraversalSeconds(train: TrackedTrain, startTime: number | null, endTime: number): number | null {
+  if (startTime === null || !isInService(train)) return null;
+  const seconds = Math.round((endTime - startTime) / SECOND_MS);
+  return seconds < PARKED_SECONDS ? seconds : null;
 }

@@ -1,10 +1,10 @@
 import { getElement, groupBy, SECOND_MS, type StopTime } from '@pylon/core';
 import { listPathSegments } from '../tracking/movement';
-import { findPath, getPlatformId, type TrackSegment } from '../tracking/track-layout';
+import { findPath, getPlatformId, reverseDirection, type TrackSegment } from '../tracking/track-layout';
 import type { TrackedTrain, TrackingState } from '../tracking/tracking-state';
 import { hasFinishedRun, isInService, isParked } from '../tracking/train-status';
 import { assignDepartures, type AvailableTrain, type Departure } from './assign-departures';
-import { estimateDepartureTime, getReadyTime } from './departure-time';
+import { estimateDepartureTime, getInboundReadyTime, getOutboundReadyTime } from './departure-time';
 import { estimateNextArrivalTime } from './next-arrival';
 import type { PlannedTrip } from './planned-trips';
 import { getFirstPlatformId, isAwaitingDeparture, type PredictionContext } from './prediction-context';
@@ -73,7 +73,7 @@ export function predictRuns(
       train,
       hasTurnedBack: true,
       arrivalTime: train.circuitEntryTime,
-      readyTime: currentTime,
+      readyTime: getOutboundReadyTime(context, train),
     })),
     ...listInboundTrains(context, startedRuns, simulateTraffic(startedRuns)),
   ];
@@ -126,7 +126,7 @@ function listInboundTrains(
     const { train } = run;
     if (!train || !isInService(train)) return [];
     const arrivalTime = arrivalTimesByRun.get(run)?.at(-1) ?? run.startTime;
-    return { train, hasTurnedBack: false, arrivalTime, readyTime: getReadyTime(context, train, arrivalTime) };
+    return { train, hasTurnedBack: false, arrivalTime, readyTime: getInboundReadyTime(context, train, arrivalTime) };
   });
 }
 
@@ -135,7 +135,7 @@ function listDepartures(context: RunContext, trains: TrackedTrain[], availableTr
   const trainsByPlatformId = groupBy(availableTrains, ({ train, hasTurnedBack }) =>
     hasTurnedBack
       ? getFirstPlatformId(train)
-      : getPlatformId(getElement(train.stationIds, -1), train.direction === 1 ? 2 : 1)
+      : getPlatformId(getElement(train.stationIds, -1), reverseDirection(train.direction))
   );
   return [...context.tripsByFirstPlatformId].flatMap(([platformId, trips]) =>
     assignDepartures(trips, trainsByPlatformId.get(platformId) ?? [], startedTripIds, context.currentTime)

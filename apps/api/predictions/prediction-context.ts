@@ -29,11 +29,14 @@ export interface PredictionContext extends ContextSources, TrackingContext {
 export function buildPredictionContext(sources: ContextSources): PredictionContext {
   const tripUpdatesByTripId = new Map(sources.tripUpdates.map(update => [update.scheduledTripId, update]));
   const trips = sources.plannedTrips.filter(trip => !tripUpdatesByTripId.get(trip.scheduledTripId)?.isCancelled);
+  const tripsByFirstPlatformId = groupBy(trips, getFirstPlatformId);
+  const terminalPlatformIds = sources.lines.flatMap(line => line.stationOrder.map(getFirstPlatformId));
   return {
     ...sources,
     trips,
     tripsById: new Map(trips.map(trip => [trip.scheduledTripId, trip])),
-    tripsByFirstPlatformId: groupBy(trips, getFirstPlatformId),
+    tripsByFirstPlatformId,
+    firstPlatformIds: new Set([...tripsByFirstPlatformId.keys(), ...terminalPlatformIds]),
     tripUpdatesByTripId,
     tripUpdatesByOperatorTrainId: groupBy(sources.tripUpdates, update => update.operatorTrainId),
   };
@@ -46,10 +49,5 @@ export function getFirstPlatformId({ stationIds, direction }: { stationIds: stri
 /** Whether `train` stands where its run begins, so that its wait is a layover and not a delay. */
 export function isAwaitingDeparture(context: PredictionContext, train: TrackedTrain): boolean {
   if (!isAtFirstStation(train) || hasFinishedRun(train) || train.scheduledTripId !== null) return false;
-  const platformId = getFirstPlatformId(train);
-  return (
-    train.originStationId === train.stationIds[0] ||
-    context.tripsByFirstPlatformId.has(platformId) ||
-    context.lines.some(line => line.stationOrder.some(order => getFirstPlatformId(order) === platformId))
-  );
+  return train.originStationId === train.stationIds[0] || context.firstPlatformIds.has(getFirstPlatformId(train));
 }

@@ -15,7 +15,10 @@ const RECENT_TRAIN_COUNT = 3;
 const RECENT_TRAIN_WINDOW_MS = 45 * MINUTE_MS;
 
 /** A train that has lost less than this is within the ordinary variation of a dwell. */
-const MIN_HOLD_SECONDS = 45;
+const MIN_HOLD_SECONDS = 60;
+
+/** On a short segment, a smaller excess would read as slow although no rider notices it. */
+const MIN_DELAY_SECONDS = 30;
 
 type Reading = Omit<SegmentPerformance, 'lineId'>;
 
@@ -75,7 +78,9 @@ function findRecentSeconds(
 ): number | undefined {
   if (listRecentSeconds(history, segment, currentTime - MAX_DATA_AGE_MS).length === 0) return undefined;
   const samples = listRecentSeconds(history, segment, currentTime - RECENT_TRAIN_WINDOW_MS);
-  return getMedian([travelTimes.getSegmentSeconds(segment), ...samples].slice(-RECENT_TRAIN_COUNT));
+  const typicalSeconds = travelTimes.getSegmentSeconds(segment);
+  const seconds = getMedian([typicalSeconds, ...samples].slice(-RECENT_TRAIN_COUNT));
+  return seconds - typicalSeconds < MIN_DELAY_SECONDS ? Math.min(seconds, typicalSeconds) : seconds;
 }
 
 /** Returns the time that `train` will have taken over its `segment` if it proceeds now at the typical speed. */

@@ -6,6 +6,8 @@ import type { TrackedTrain } from './tracking-state';
 export interface TrackingContext {
   layout: TrackLayout;
   lines: Line[];
+  /** The platforms at which a line or a current trip begins. */
+  firstPlatformIds: Set<string>;
   tripUpdatesByOperatorTrainId: Map<string | null, TripUpdate[]>;
 }
 

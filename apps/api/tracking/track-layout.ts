@@ -53,6 +53,15 @@ export function getPlatformId(stationId: string, direction: Direction): string {
   return `${stationId}/${direction}`;
 }
 
+export function reverseDirection(direction: Direction): Direction {
+  return direction === 1 ? 2 : 1;
+}
+
+/** Finds a segment that leaves a station. There is none at the end of the track. */
+export function findNextSegment(graph: TrackGraph, stationId: string): TrackSegment | undefined {
+  return graph.segments.find(segment => segment.fromStationId === stationId);
+}
+
 /** Finds the stations from `fromStationId` to `toStationId`, both included. */
 export function findPath(graph: TrackGraph, fromStationId: string, toStationId: string): string[] | undefined {
   const path = graph.pathsByStationId.get(fromStationId)?.find(stationIds => stationIds.includes(toStationId));

@@ -1,6 +1,6 @@
 import type { TrackedTrain } from './tracking-state';
 
-const PARKED_SECONDS = 30 * 60;
+export const PARKED_SECONDS = 30 * 60;
 
 export function hasFinishedRun(train: TrackedTrain): boolean {
   return train.stationIds.length === 1;

@@ -2,6 +2,7 @@ import { getElement, SECOND_MS } from '@pylon/core';
 import type { TrainReport } from '../feeds/operator-feed';
 import { locateTrain, type TrackingContext, type TrainLocation } from './locate-train';
 import { countCircuitsMoved } from './movement';
+import { findNextSegment, getPlatformId, reverseDirection } from './track-layout';
 import type { TrackedTrain } from './tracking-state';
 import { hasFinishedRun, isInService } from './train-status';
 
@@ -55,7 +56,8 @@ export function updateTrain(
 ): TrackedTrain | undefined {
   const report = { ...omitDestination(sighting, train.originStationId), direction: train.direction };
   const location = locateTrain(context, report, train);
-  if (!location) return leaveMainLine(train, sighting);
+  if (!location) return enterPocketTrack(context, train, sighting) ?? leaveMainLine(train, sighting);
+  if (isLeavingPocketTrack(train, location)) return updateIdentity(train, sighting);
 
   const isPlausible = isPlausibleMove(context, train, location, sighting.time);
   if (sighting.direction !== train.direction && (!isPlausible || train.stationIds.length <= 2)) {
@@ -82,7 +84,30 @@ function omitDestination(sighting: Sighting, staleStationId: string | null): Sig
   return sighting.destinationStationId === staleStationId ? { ...sighting, destinationStationId: null } : sighting;
 }
 
-/** On a crossover or a pocket track, a train in service keeps its last position on the main line. */
+/** Where the timetable turns trains short, the next run begins in the pocket track, so that riders see it as live. */
+function enterPocketTrack(context: TrackingContext, train: TrackedTrain, sighting: Sighting): TrackedTrain | undefined {
+  const { layout, firstPlatformIds } = context;
+  const stationId = getElement(train.stationIds, 0);
+  const direction = reverseDirection(train.direction);
+  const isShortTurn = hasFinishedRun(train) && findNextSegment(layout.graphs[train.direction], stationId) !== undefined;
+  if (!isShortTurn || !firstPlatformIds.has(getPlatformId(stationId, direction))) return undefined;
+
+  const returnSegment = findNextSegment(layout.graphs[direction], stationId);
+  return (
+    returnSegment &&
+    turnBack(context, train, { ...sighting, direction, circuitId: getElement(returnSegment.circuitIds, 0) })
+  );
+}
+
+/** Whether a train is returning to the platform at which it ended its last run. */
+function isLeavingPocketTrack(train: TrackedTrain, location: TrainLocation): boolean {
+  const [stationId] = train.stationIds;
+  const isBetweenRuns =
+    train.originStationId === stationId || (hasFinishedRun(train) && location.direction !== train.direction);
+  return isBetweenRuns && location.stationIds[1] === stationId;
+}
+
+/** On a crossover or a siding, a train in service keeps its last position on the main line. */
 function leaveMainLine(train: TrackedTrain, sighting: Sighting): TrackedTrain | undefined {
   const secondsOnCircuit = Math.max(train.secondsOnCircuit, sighting.secondsAtLocation);
   const updatedTrain = { ...updateIdentity(train, sighting), secondsOnCircuit };
@@ -92,8 +117,7 @@ function leaveMainLine(train: TrackedTrain, sighting: Sighting): TrackedTrain | 
 function turnBack(context: TrackingContext, train: TrackedTrain, sighting: Sighting): TrackedTrain | undefined {
   const endStationId = getElement(train.stationIds, -1);
   const run = startRun(context, omitDestination(sighting, endStationId));
-  const isLeavingPocketTrack = hasFinishedRun(train) && run?.stationIds[1] === endStationId;
-  if (isLeavingPocketTrack) return updateIdentity(train, sighting);
+  if (run && isLeavingPocketTrack(train, run)) return updateIdentity(train, sighting);
   return run && { ...run, originStationId: endStationId, carCount: run.carCount || train.carCount };
 }
 
