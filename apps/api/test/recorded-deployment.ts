@@ -12,9 +12,8 @@ export function getAfternoonRecording() {
   };
 }
 
-/** Starts one replica, with the production feed client and PostgreSQL, at the first poll of the afternoon recording. */
-export async function startRecordedDeployment() {
-  const recording = getAfternoonRecording();
+/** Starts one replica, with the production feed client and PostgreSQL, at the first poll of `recording`. */
+export async function startRecordedDeployment(recording = getAfternoonRecording()) {
   const pollTimes = await listFetchTimes(recording.recordingDirectory, 'train-positions');
   const deployment = await createDeployment({ recording, startTime: pollTimes[0] });
   const server = await deployment.startLiveReplica({ repeatedFeeds: ['train-positions', 'trip-updates', 'incidents'] });
