@@ -92,7 +92,7 @@ describe('the summary', () => {
 
   it('scrolls to the worst segment when tapped', async () => {
     await openHeatMaps({ stub: { segments: [severeSegment] } });
-    await layOutRow(SEVERE_LABEL, 564);
+    await layOutRow(SEVERE_LABEL, 660);
     await pressButton('Severe delay, Metro Center to Gallery Place');
     expect(scrollTo).toHaveBeenCalledWith({ y: 500, animated: true });
   });
@@ -116,8 +116,8 @@ describe('opened from a delay warning', () => {
 
   it("scrolls to the rider's first station once", async () => {
     await openFromWarning();
-    await layOutRow(/^Farragut North to Metro Center/, 464);
-    await layOutRow(/^Farragut North to Metro Center/, 490);
+    await layOutRow(/^Farragut North to Metro Center/, 560);
+    await layOutRow(/^Farragut North to Metro Center/, 590);
     expect(scrollTo.mock.calls).toEqual([[{ y: 400, animated: false }]]);
   });
 

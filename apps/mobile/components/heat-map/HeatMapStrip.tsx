@@ -16,8 +16,8 @@ import { HeatMapRow } from './HeatMapRow';
 import { HeatMapSummary } from './HeatMapSummary';
 import { LineOverview } from './LineOverview';
 
-/** Leaves the preceding station visible above a stop that is scrolled to. */
-const SCROLL_MARGIN = 64;
+/** Keeps two segments in view above a stop that is scrolled to, since trains queue behind a delay. */
+const SCROLL_MARGIN = 160;
 
 interface HeatMapStripProps {
   heatMap: HeatMap;
