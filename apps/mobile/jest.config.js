@@ -38,6 +38,7 @@ module.exports = {
   testTimeout: 120_000,
   // The default leaves one of two cores idle, and each further worker repeats the others' transforms.
   maxWorkers: 2,
+  testSequencer: '<rootDir>/test/sequencer.js',
   projects: [
     createProject('ios', {
       testMatch: ['<rootDir>/__tests__/**/*.test.ts?(x)'],
