@@ -6,7 +6,7 @@ export function NoFavorites(): ReactElement {
     <EmptyState
       icon="bookmark-outline"
       title="No saved trips yet"
-      message="Plan a trip and save it to see its next train on Home."
+      message="Save a trip to see its next train at a glance."
     />
   );
 }
