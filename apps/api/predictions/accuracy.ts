@@ -13,7 +13,7 @@ export const HORIZON_BUCKETS = [
 ];
 export type HorizonBucket = (typeof HORIZON_BUCKETS)[number];
 
-const SAMPLE_INTERVAL_MS = MINUTE_MS;
+const SAMPLE_INTERVAL_MS = 3 * MINUTE_MS;
 
 export type Predictor = 'pylon' | 'operator';
 
@@ -34,7 +34,7 @@ interface RecordedPrediction {
 }
 
 interface AccuracyMonitor {
-  /** Keeps our predictions and WMATA's for each live train, once a minute. */
+  /** Keeps our predictions and WMATA's for each live train, every 3 minutes. */
   recordForecast(context: PredictionContext, forecast: Forecast): void;
   scorePassage(passage: Passage): AccuracySample[];
 }

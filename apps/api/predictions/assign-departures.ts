@@ -13,6 +13,9 @@ const MAX_WAIT_FOR_TRAIN_MS = 5 * MINUTE_MS;
 /** The timetable pads the last segment, so trains reach a terminal this much before they are due. */
 const ARRIVAL_PADDING_MS = MINUTE_MS;
 
+/** Trains usually leave in the order of their arrival. */
+const FIRST_IN_QUEUE_BONUS_MS = 2 * MINUTE_MS;
+
 /** A train at a terminal, or on its way there. */
 export interface AvailableTrain {
   train: TrackedTrain;
@@ -68,9 +71,10 @@ function selectTrain(
   const turnedTrain = queue.find(({ hasTurnedBack }) => hasTurnedBack);
   if (turnedTrain || inboundArrivalTime === null) return turnedTrain;
 
-  const nearestTrain = findMinimum(queue, ({ arrivalTime }) =>
-    Math.abs(arrivalTime + ARRIVAL_PADDING_MS - inboundArrivalTime)
-  );
+  const nearestTrain = findMinimum(queue, candidate => {
+    const deviationMs = Math.abs(candidate.arrivalTime + ARRIVAL_PADDING_MS - inboundArrivalTime);
+    return candidate === queue[0] ? deviationMs - FIRST_IN_QUEUE_BONUS_MS : deviationMs;
+  });
   const isTooLate =
     nearestTrain &&
     nearestTrain.arrivalTime > currentTime &&

@@ -4,8 +4,9 @@ import type { TrackedTrain, TrackingState } from '../tracking/tracking-state';
 import { hasFinishedRun, isInService } from '../tracking/train-status';
 import type { Forecast, PendingRun } from './forecast';
 import type { PlannedTrip } from './planned-trips';
-import { predictRuns, type PredictedRun } from './predict-runs';
+import { predictRuns } from './predict-runs';
 import type { PredictionContext } from './prediction-context';
+import type { RunSource } from './runs';
 import { listSegmentPerformance } from './segment-performance';
 
 /** A train stays listed at its end station until every phone that follows it has seen it arrive. */
@@ -15,24 +16,15 @@ export function buildForecast(context: PredictionContext, state: TrackingState):
   const openStationIds = listOpenStationIds(context);
   const trains: LiveTrain[] = [];
   const pendingRuns: PendingRun[] = [];
-  for (const run of predictRuns(context, state)) {
-    const { train, trip } = run;
-    const skippedStationIds = listSkippedStationIds(context, run);
-    const stopTimes = run.stopTimes.filter(
-      ({ stationId }) => openStationIds.has(stationId) && !skippedStationIds.includes(stationId)
+  for (const { source, stopTimes: passingTimes } of predictRuns(context, state)) {
+    const skippedIds = listSkippedStationIds(context, source);
+    const stopTimes = passingTimes.filter(
+      ({ stationId }) => openStationIds.has(stationId) && !skippedIds.includes(stationId)
     );
-    if (run.isLive) {
-      if (train && isListed(train) && stopTimes.length > 0) trains.push(buildLiveTrain(train, trip, stopTimes));
-    } else if (trip && stopTimes.length > 1) {
-      const { scheduledTripId, lineId, direction, isRushHourPlus } = trip;
-      pendingRuns.push({
-        scheduledTripId,
-        operatorTrainId: train?.operatorTrainId ?? null,
-        lineId,
-        direction,
-        isRushHourPlus,
-        stopTimes,
-      });
+    if (source.kind === 'pending' && stopTimes.length > 1) {
+      pendingRuns.push(buildPendingRun(source.train, source.trip, stopTimes));
+    } else if (source.kind === 'live' && stopTimes.length > 0 && isListed(source.train)) {
+      trains.push(buildLiveTrain(source.train, source.trip, stopTimes));
     }
   }
   return {
@@ -53,18 +45,17 @@ function listOpenStationIds({ plannedTrips, lines }: PredictionContext): Set<str
   return new Set([...new Set(paths.map(path => path.stationIds))].flat());
 }
 
-function listSkippedStationIds(context: PredictionContext, run: PredictedRun): string[] {
-  const stopTimeUpdates = findTripUpdate(context, run)?.stopTimeUpdates ?? [];
-  return stopTimeUpdates.filter(update => update.isSkipped).map(update => update.stationId);
+/** The update of a live train's trip applies only if WMATA agrees that this train runs the trip. */
+function listSkippedStationIds({ tripUpdatesByTripId }: PredictionContext, { kind, train, trip }: RunSource): string[] {
+  const update = trip && tripUpdatesByTripId.get(trip.scheduledTripId);
+  if (!update || (kind === 'live' && update.operatorTrainId !== train.operatorTrainId)) return [];
+  return update.stopTimeUpdates.filter(stop => stop.isSkipped).map(stop => stop.stationId);
 }
 
-/** The update of a live train's trip applies only if WMATA agrees that this train runs the trip. */
-function findTripUpdate(
-  { tripUpdatesByTripId }: PredictionContext,
-  { trip, train, isLive }: PredictedRun
-): TripUpdate | undefined {
-  const update = trip && tripUpdatesByTripId.get(trip.scheduledTripId);
-  return !isLive || update?.operatorTrainId === train?.operatorTrainId ? update : undefined;
+function buildPendingRun(train: TrackedTrain | undefined, trip: PlannedTrip, stopTimes: StopTime[]): PendingRun {
+  const { scheduledTripId, lineId, direction, isRushHourPlus } = trip;
+  const operatorTrainId = train?.operatorTrainId ?? null;
+  return { scheduledTripId, operatorTrainId, lineId, direction, isRushHourPlus, stopTimes };
 }
 
 function isListed(train: TrackedTrain): boolean {

@@ -19,8 +19,8 @@ export const ONLINE_LEARNING_RATES: LearningRates = { normalSegment: 0.1, delaye
 const STANDING_DELAY_TRAIN_COUNT = 3;
 
 /** A train that turns back later than this after the timetable's departure was not ready for it. */
-const MAX_TURN_BACK_DELAY_MS = 90 * SECOND_MS;
-const MAX_DEPARTURE_DELAY_SECONDS = 180;
+const MAX_TURN_BACK_DELAY_MS = 120 * SECOND_MS;
+const MAX_DEPARTURE_DELAY_SECONDS = 300;
 
 const PACE_LEARNING_RATE = 0.06;
 const MAX_PACE_SECONDS = 15;

@@ -6,11 +6,11 @@ import { isAwaitingDeparture, type PredictionContext } from './prediction-contex
 import { findMinimum } from './statistics';
 import { DEFAULT_PLATFORM_SECONDS } from './travel-times';
 
-const MAX_EARLINESS_MS = 4 * MINUTE_MS;
+const MAX_EARLINESS_MS = 6 * MINUTE_MS;
 const MAX_LATENESS_MS = 20 * MINUTE_MS;
 
 /** Trains run late far more often than early. */
-const EARLINESS_WEIGHT = 3;
+const EARLINESS_WEIGHT = 5;
 
 /**
  * Gives each train that is under way the nearest timetable trip that no other train runs, and keeps it for the run.

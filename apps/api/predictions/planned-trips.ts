@@ -1,4 +1,4 @@
-import { getElement, HOUR_MS, MINUTE_MS, SECOND_MS, type Direction } from '@pylon/core';
+import { getElement, HOUR_MS, MINUTE_MS, SECOND_MS, type TripPattern } from '@pylon/core';
 import type { GtfsDataset } from '../gtfs/gtfs-dataset';
 import { addDays, getServiceDate, getServiceDayStartTime } from '../gtfs/service-day';
 
@@ -6,13 +6,9 @@ import { addDays, getServiceDate, getServiceDayStartTime } from '../gtfs/service
 const MAX_LAYOVER_MS = 45 * MINUTE_MS;
 
 /** A timetable trip on one date. */
-export interface PlannedTrip {
+export interface PlannedTrip extends TripPattern {
   scheduledTripId: string;
-  lineId: string;
-  direction: Direction;
   isRushHourPlus: boolean;
-  stationIds: string[];
-  departureOffsets: number[];
   startTime: number;
   endTime: number;
   /** When the trip's train is due in from its previous trip, or null if it comes from a yard. */
@@ -43,7 +39,10 @@ function listDayTrips(gtfs: GtfsDataset, date: string): PlannedTrip[] {
     .filter(trip => serviceIds.has(trip.serviceId))
     .sort((first, second) => first.startSeconds - second.startSeconds)
     .map(({ scheduledTripId, blockId, isRushHourPlus, patternIndex, startSeconds }) => {
-      const { lineId, direction, stationIds, departureOffsets } = getElement(gtfs.patterns, patternIndex);
+      const { lineId, direction, stationIds, arrivalOffsets, departureOffsets } = getElement(
+        gtfs.patterns,
+        patternIndex
+      );
       const startTime = dayStartTime + startSeconds * SECOND_MS;
       const endTime = startTime + getElement(departureOffsets, -1) * SECOND_MS;
       const inboundArrivalTime = findInboundArrivalTime(
@@ -57,6 +56,7 @@ function listDayTrips(gtfs: GtfsDataset, date: string): PlannedTrip[] {
         direction,
         isRushHourPlus,
         stationIds,
+        arrivalOffsets,
         departureOffsets,
         startTime,
         endTime,

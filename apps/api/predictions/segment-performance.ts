@@ -20,7 +20,7 @@ const MIN_HOLD_SECONDS = 60;
 /** On a short segment, a smaller excess would read as slow although no rider notices it. */
 const MIN_DELAY_SECONDS = 30;
 
-type Reading = Omit<SegmentPerformance, 'lineId'>;
+type Reading = Pick<SegmentPerformance, 'typicalSeconds' | 'currentSeconds' | 'ratio' | 'band'>;
 
 /** Lists each line's segments for the heat map. Lines that share a segment share its reading. */
 export function listSegmentPerformance(
@@ -32,12 +32,14 @@ export function listSegmentPerformance(
     train => !isAwaitingDeparture(context, train) && !(isParked(train) && isOvertaken(traversalsBySegmentId, train))
   );
   const trainsBySegment = groupBy(runningTrains, train => listPathSegments(layout, train.stationIds.slice(0, 2))[0]);
+  const updatedAt = formatIsoTime(context.currentTime);
   return lines.flatMap(line => {
     const segments = new Set(line.stationOrder.flatMap(order => listPathSegments(layout, order.stationIds)));
-    return [...segments].map(segment => ({
-      lineId: line.id,
-      ...readSegment(context, traversalsBySegmentId, segment, trainsBySegment.get(segment) ?? []),
-    }));
+    return [...segments].map(segment => {
+      const { direction, fromStationId, toStationId } = segment;
+      const reading = readSegment(context, traversalsBySegmentId, segment, trainsBySegment.get(segment) ?? []);
+      return { lineId: line.id, direction, fromStationId, toStationId, updatedAt, ...reading };
+    });
   });
 }
 
@@ -56,18 +58,7 @@ function readSegment(
   const hasData = recentSeconds !== undefined || heldTrainSeconds.length > 0;
   const currentSeconds = Math.round(Math.max(recentSeconds ?? typicalSeconds, ...heldTrainSeconds));
   const ratio = currentSeconds / typicalSeconds;
-  const { direction, fromStationId, toStationId } = segment;
-  const band = hasData ? getDelayBand(ratio) : 'nodata';
-  return {
-    direction,
-    fromStationId,
-    toStationId,
-    typicalSeconds,
-    currentSeconds,
-    ratio,
-    band,
-    updatedAt: formatIsoTime(currentTime),
-  };
+  return { typicalSeconds, currentSeconds, ratio, band: hasData ? getDelayBand(ratio) : 'nodata' };
 }
 
 /** Finds the median time of the last trains, if one has passed lately. One slow train that has left is no delay. */

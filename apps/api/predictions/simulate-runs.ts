@@ -1,94 +1,83 @@
-import { getElement, groupBy, SECOND_MS } from '@pylon/core';
-import { getPlatformId, type TrackLayout, type TrackSegment } from '../tracking/track-layout';
+import { groupBy, SECOND_MS, type StopTime } from '@pylon/core';
+import { getPlatformId, type TrackSegment } from '../tracking/track-layout';
+import { estimateFreeArrivalTime, type Run, type RunContext } from './runs';
 import { getSmoothMaximum } from './statistics';
 
 /** The shortest time between two trains' arrivals at one platform. */
 const MIN_HEADWAY_MS = 85 * SECOND_MS;
 const HEADWAY_UNCERTAINTY_MS = 60 * SECOND_MS;
 
-/** The remaining path of a train, or the whole path of a trip that has not begun. */
-export interface Run {
-  segments: TrackSegment[];
-  /** The arrival at the first station that would bring an undelayed train to the second one at the same time. */
-  startTime: number;
-  /** The train's position in the first segment, or -1 before it departs. */
-  circuitIndex: number;
-  /** Added to the time of each segment. */
-  paceSeconds: number;
-}
-
-/** A run in one of its segments. */
-interface Approach {
+export interface SimulatedRun {
   run: Run;
-  segmentIndex: number;
-  circuitIndex: number;
-  startTime: number;
+  /** The arrival at the end of each segment that has been simulated. */
+  stopTimes: StopTime[];
 }
 
-/**
- * Moves all `runs` through the network, one platform at a time, so that no train passes the one ahead of it or follows
- * it too closely. Returns each run's arrival at the end of each of its segments.
- */
-export function simulateRuns(
-  layout: TrackLayout,
-  runs: Run[],
-  getSegmentSeconds: (segment: TrackSegment) => number
-): Map<Run, number[]> {
-  const arrivalTimesByRun = new Map(runs.map((run): [Run, number[]] => [run, []]));
+/** Moves `runs` through the network, one platform at a time, so that no train passes another or follows too closely. */
+export function simulateRuns(context: RunContext, runs: Run[]): SimulatedRun[] {
+  const simulatedRuns = runs.map((run): SimulatedRun => ({ run, stopTimes: [] }));
+  const queuesBySegment = groupBy(simulatedRuns, findCurrentSegment);
   const lastArrivalTimes = indexLastArrivalTimes(runs);
-  const approachesBySegment = groupBy(
-    runs.map(run => ({ run, segmentIndex: 0, circuitIndex: run.circuitIndex, startTime: run.startTime })),
-    ({ run }) => run.segments[0]
-  );
 
-  for (const [platformId, segments] of layout.segmentsByEndPlatformId) {
+  for (const [platformId, segments] of context.layout.segmentsByEndPlatformId) {
     const arrivals = segments
-      .flatMap(segment => listArrivalsInOrder(approachesBySegment.get(segment) ?? [], getSegmentSeconds(segment)))
+      .flatMap(segment => listQueuedArrivals(context, segment, queuesBySegment.get(segment) ?? []))
       .sort((first, second) => first.earliestTime - second.earliestTime);
 
     let arrivalTime = lastArrivalTimes.get(platformId) ?? -Infinity;
-    for (const { approach, earliestTime } of arrivals) {
-      const { run } = approach;
+    for (const { simulatedRun, stationId, earliestTime } of arrivals) {
       arrivalTime = getSmoothMaximum(earliestTime, arrivalTime + MIN_HEADWAY_MS, HEADWAY_UNCERTAINTY_MS);
-      arrivalTimesByRun.get(run)?.push(arrivalTime);
+      simulatedRun.stopTimes.push({ stationId, arrivalTime });
 
-      const segmentIndex = approach.segmentIndex + 1;
-      const nextApproaches = approachesBySegment.get(run.segments[segmentIndex]) ?? [];
-      nextApproaches.push({ run, segmentIndex, circuitIndex: -1, startTime: arrivalTime });
-      approachesBySegment.set(run.segments[segmentIndex], nextApproaches);
+      const nextSegment = findCurrentSegment(simulatedRun);
+      const nextQueue = queuesBySegment.get(nextSegment);
+      if (nextQueue) nextQueue.push(simulatedRun);
+      else queuesBySegment.set(nextSegment, [simulatedRun]);
     }
   }
-  return arrivalTimesByRun;
+  return simulatedRuns;
+}
+
+function findCurrentSegment({ run, stopTimes }: SimulatedRun): TrackSegment | undefined {
+  return run.segments[stopTimes.length];
+}
+
+function getEntryTime({ run, stopTimes }: SimulatedRun): number {
+  return stopTimes.at(-1)?.arrivalTime ?? run.startTime;
+}
+
+/** Returns -1 for a run that has yet to enter its current segment. */
+function getCircuitIndex({ run, stopTimes }: SimulatedRun): number {
+  return stopTimes.length === 0 && run.circuitIndex !== null ? run.circuitIndex : -1;
 }
 
 /** A train that is held at or after a platform keeps the next train from arriving there. */
 function indexLastArrivalTimes(runs: Run[]): Map<string, number> {
   const timesByPlatformId = new Map<string, number>();
-  for (const {
-    segments: [segment],
-    circuitIndex,
-    startTime,
-  } of runs) {
-    if (!segment || circuitIndex === -1) continue;
-    const platformId = getPlatformId(segment.fromStationId, segment.direction);
+  for (const { segments, circuitIndex, startTime } of runs) {
+    if (!segments[0] || circuitIndex === null) continue;
+    const platformId = getPlatformId(segments[0].fromStationId, segments[0].direction);
     timesByPlatformId.set(platformId, Math.max(startTime, timesByPlatformId.get(platformId) ?? -Infinity));
   }
   return timesByPlatformId;
 }
 
+interface QueuedArrival {
+  simulatedRun: SimulatedRun;
+  stationId: string;
+  earliestTime: number;
+}
+
 /** Orders the trains of one segment from front to back. None arrives before the one ahead of it. */
-function listArrivalsInOrder(
-  approaches: Approach[],
-  segmentSeconds: number
-): { approach: Approach; earliestTime: number }[] {
+function listQueuedArrivals(context: RunContext, segment: TrackSegment, queue: SimulatedRun[]): QueuedArrival[] {
   let earliestTime = -Infinity;
-  return approaches
-    .toSorted((first, second) => second.circuitIndex - first.circuitIndex || first.startTime - second.startTime)
-    .map(approach => {
-      earliestTime = Math.max(
-        earliestTime,
-        approach.startTime + (segmentSeconds + approach.run.paceSeconds) * SECOND_MS
-      );
-      return { approach, earliestTime };
+  return queue
+    .sort(
+      (first, second) => getCircuitIndex(second) - getCircuitIndex(first) || getEntryTime(first) - getEntryTime(second)
+    )
+    .map(simulatedRun => {
+      const freeTime = estimateFreeArrivalTime(context, simulatedRun.run, segment, getEntryTime(simulatedRun));
+      earliestTime = Math.max(earliestTime, freeTime);
+      return { simulatedRun, stationId: segment.toStationId, earliestTime };
     });
 }
