@@ -31,7 +31,7 @@ export function startRun(context: TrackingContext, sighting: Sighting): TrackedT
   const { operatorTrainId, trainNumber, carCount, isRushHourPlus, time } = sighting;
   return {
     ...location,
-    ...getCircuitTimes(sighting),
+    ...getCircuitTimes(getEntryTime(sighting), time),
     trainId: `${operatorTrainId}-${Math.floor(time / SECOND_MS).toString(36)}`,
     operatorTrainId,
     trainNumber,
@@ -128,19 +128,15 @@ function moveTrain(
   sighting: Sighting
 ): TrackedTrain {
   const location = stopAtEndStation(train, reportedLocation, sighting);
-  const circuitCount = countCircuitsMoved(context.layout, train, location);
-  if (circuitCount > 0) return { ...train, ...location, ...getCircuitTimes(sighting) };
+  if (countCircuitsMoved(context.layout, train, location) > 0) {
+    const entryTime = Math.max(getEntryTime(sighting), train.circuitEntryTime);
+    return { ...train, ...location, ...getCircuitTimes(entryTime, sighting.time) };
+  }
 
   // A step backward restarts no timer, and does not undo an arrival at a station.
   const keptLocation = location.stationIds[0] === train.stationIds[0] ? location : train;
-  const circuitEntryTime =
-    (keptLocation.circuitIndex === 0 ? train.stationArrivalTime : null) ?? train.circuitEntryTime;
-  return {
-    ...train,
-    ...keptLocation,
-    circuitEntryTime,
-    secondsOnCircuit: (sighting.time - circuitEntryTime) / SECOND_MS,
-  };
+  const entryTime = (keptLocation.circuitIndex === 0 ? train.stationArrivalTime : null) ?? train.circuitEntryTime;
+  return { ...train, ...keptLocation, ...getCircuitTimes(entryTime, sighting.time) };
 }
 
 /** A train that runs past its end station toward a pocket track has finished its run at that station. */
@@ -150,11 +146,12 @@ function stopAtEndStation(train: TrackedTrain, location: TrainLocation, sighting
   return isPastEnd ? { ...location, stationIds: [stationId], circuitIndex: 0 } : location;
 }
 
-function getCircuitTimes({
-  time,
-  secondsAtLocation,
-}: Sighting): Pick<TrackedTrain, 'circuitEntryTime' | 'secondsOnCircuit'> {
-  return { circuitEntryTime: time - secondsAtLocation * SECOND_MS, secondsOnCircuit: secondsAtLocation };
+function getEntryTime({ time, secondsAtLocation }: Sighting): number {
+  return time - secondsAtLocation * SECOND_MS;
+}
+
+function getCircuitTimes(entryTime: number, time: number): Pick<TrackedTrain, 'circuitEntryTime' | 'secondsOnCircuit'> {
+  return { circuitEntryTime: entryTime, secondsOnCircuit: (time - entryTime) / SECOND_MS };
 }
 
 function updateIdentity(train: TrackedTrain, sighting: Sighting): TrackedTrain {
