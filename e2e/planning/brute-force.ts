@@ -1,4 +1,4 @@
-import { findStationGroup, SECOND_MS, type Network, type ScheduleDay } from '@pylon/core';
+import { findStationGroup, SECOND_MS, type Network, type Schedule, type ScheduleDay } from '@pylon/core';
 
 // Exhaustive searches that share no code with the planner. Each repeats every possible ride until nothing improves.
 
@@ -32,13 +32,14 @@ export function computeFastestMinutes(network: Network, originId: string): Recor
   return Object.fromEntries([...secondsByGroupId].map(([groupId, seconds]) => [groupId, Math.round(seconds / 60)]));
 }
 
-type TripStops = { groupId: string; arrivalTime: number; departureTime: number }[];
+type TripStops = { groupId: string; platformId: string; arrivalTime: number; departureTime: number }[];
 
 export function listTrips(network: Network, day: ScheduleDay): TripStops[] {
   return day.tripGroups.flatMap(({ pattern, startSeconds }) =>
     startSeconds.map(seconds =>
       pattern.stationIds.map((stationId, index) => ({
         groupId: getGroupId(network, stationId),
+        platformId: `${stationId}/${pattern.direction}`,
         arrivalTime: day.startTime + (seconds + pattern.arrivalOffsets[index]!) * SECOND_MS,
         departureTime: day.startTime + (seconds + pattern.departureOffsets[index]!) * SECOND_MS,
       }))
@@ -48,14 +49,20 @@ export function listTrips(network: Network, day: ScheduleDay): TripStops[] {
 
 /** Runs `trips` backward with negated times, which turns a latest departure into an earliest arrival. */
 export function reverseTrips(trips: TripStops[]): TripStops[] {
-  return trips.map(stops =>
-    stops
-      .map(({ groupId, arrivalTime, departureTime }) => ({
-        groupId,
-        arrivalTime: -departureTime,
-        departureTime: -arrivalTime,
-      }))
-      .reverse()
+  return trips
+    .toReversed()
+    .map(stops =>
+      stops.map(stop => ({ ...stop, arrivalTime: -stop.departureTime, departureTime: -stop.arrivalTime })).reverse()
+    );
+}
+
+/** Returns the step-free walks of `schedule` in seconds, by the two platform ids. */
+export function mapStepFreeWalks(schedule: Schedule): Map<string, number> {
+  return new Map(
+    schedule.transfers.map(({ fromStationId, fromDirection, toStationId, toDirection, stepFreeSeconds }) => [
+      `${fromStationId}/${fromDirection} ${toStationId}/${toDirection}`,
+      Math.max(stepFreeSeconds, WALK_SECONDS),
+    ])
   );
 }
 
@@ -63,23 +70,37 @@ export function reverseTrips(trips: TripStops[]): TripStops[] {
 export function computeEarliestArrivals(
   trips: TripStops[],
   originId: string,
-  startTime: number
+  startTime: number,
+  walks = new Map<string, number>()
 ): Record<string, number> {
-  const arrivalTimes = new Map([[originId, startTime]]);
+  const groupIdsByPlatformId = new Map(trips.flat().map(stop => [stop.platformId, stop.groupId]));
+  const groupArrivalTimes: Record<string, number> = {};
+  const arrivalTimes = new Map<string, number>();
+  const boardingTimes = new Map<string, number>();
+
+  function recordArrival({ groupId, platformId, arrivalTime }: TripStops[number]) {
+    groupArrivalTimes[groupId] = Math.min(arrivalTime, groupArrivalTimes[groupId] ?? Infinity);
+    arrivalTimes.set(platformId, arrivalTime);
+    for (const [toPlatformId, toGroupId] of groupIdsByPlatformId) {
+      if (toGroupId !== groupId) continue;
+      const boardingTime = arrivalTime + (walks.get(`${platformId} ${toPlatformId}`) ?? WALK_SECONDS) * SECOND_MS;
+      boardingTimes.set(toPlatformId, Math.min(boardingTime, boardingTimes.get(toPlatformId) ?? Infinity));
+    }
+  }
+
   for (let hasImproved = true; hasImproved;) {
     hasImproved = false;
     for (const stops of trips) {
       let isAboard = false;
-      for (const { groupId, arrivalTime, departureTime } of stops) {
-        const knownTime = arrivalTimes.get(groupId) ?? Infinity;
-        if (isAboard && arrivalTime < knownTime) {
-          arrivalTimes.set(groupId, arrivalTime);
+      for (const stop of stops) {
+        const isOrigin = stop.groupId === originId;
+        if (isAboard && !isOrigin && stop.arrivalTime < (arrivalTimes.get(stop.platformId) ?? Infinity)) {
+          recordArrival(stop);
           hasImproved = true;
         }
-        isAboard ||= knownTime + (groupId === originId ? 0 : WALK_SECONDS * SECOND_MS) <= departureTime;
+        isAboard ||= (isOrigin ? startTime : (boardingTimes.get(stop.platformId) ?? Infinity)) <= stop.departureTime;
       }
     }
   }
-  arrivalTimes.delete(originId);
-  return Object.fromEntries(arrivalTimes);
+  return groupArrivalTimes;
 }

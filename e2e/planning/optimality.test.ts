@@ -13,7 +13,13 @@ import {
 } from '@pylon/core';
 import { unsafeUniformIntDistribution, xoroshiro128plus } from 'pure-rand';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { computeEarliestArrivals, computeFastestMinutes, listTrips, reverseTrips } from './brute-force';
+import {
+  computeEarliestArrivals,
+  computeFastestMinutes,
+  listTrips,
+  mapStepFreeWalks,
+  reverseTrips,
+} from './brute-force';
 import { loadPlanner, MARCH, OCTOBER, SIMULATED } from './datasets';
 
 // Every test plans all 9,506 ordered pairs of the 98 stations.
@@ -67,16 +73,19 @@ for (const dataset of [SIMULATED, MARCH, OCTOBER]) {
       expect(routedPairCount).toBe(9506);
     });
 
-    test('depart-at equals a brute-force earliest arrival', () => {
+    test.each([false, true])('depart-at equals a brute-force earliest arrival (isStepFree: %s)', isStepFree => {
       const trips = listTrips(planner.network, day);
+      const walks = isStepFree ? mapStepFreeWalks(planner.schedule) : undefined;
 
       for (const { stationId: originId, time } of listStationTimes()) {
         const timeConstraint = { kind: 'departAt', time } as const;
         const arrivalTimes = mapToMinimum(destinationId =>
-          listJourneys({ originId, destinationId, timeConstraint }).map(journey => journey.arrivalTime)
+          listJourneys({ originId, destinationId, timeConstraint, isStepFree }).map(journey => journey.arrivalTime)
         );
 
-        expect(arrivalTimes, `from ${originId} at ${time}`).toEqual(computeEarliestArrivals(trips, originId, time));
+        expect(arrivalTimes, `from ${originId} at ${time}`).toEqual(
+          computeEarliestArrivals(trips, originId, time, walks)
+        );
       }
     });
 

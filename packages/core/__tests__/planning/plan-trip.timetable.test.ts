@@ -50,6 +50,16 @@ describe('leaving now', () => {
     expect(listTripIds(plan(schedule, { isStepFree: true }))?.[1]).toBe('RD A15 B11 12:10');
   });
 
+  test('a step-free route changes one stop later where the nearer transfer would miss the train', () => {
+    const schedule: Schedule = {
+      ...buildTestSchedule({ 'YL C07 E01': ['12:00'], 'GR F02 F11': ['12:07', '12:27'] }),
+      transfers: [{ fromStationId: 'F03', fromDirection: 1, toStationId: 'F03', toDirection: 2, stepFreeSeconds: 547 }],
+    };
+    const { routes } = plan(schedule, { originId: 'C07', destinationId: 'F05', isStepFree: true });
+
+    expect(routes[0]?.legs.map(leg => leg.toStationId)).toEqual(['F02', 'F05']);
+  });
+
   test('a leg on shared track takes the first train of any line', () => {
     const schedule = buildTestSchedule({ 'OR K08 D13': ['12:10'], 'BL J03 G05': ['12:00'] });
 

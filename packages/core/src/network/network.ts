@@ -64,3 +64,8 @@ export function listGroupStationIds(network: Network, stationId: string): string
 export function isSameStation(network: Network, firstId: string, secondId: string): boolean {
   return listGroupStationIds(network, firstId).includes(secondId);
 }
+
+/** A station that the network lacks is a group of its own. */
+export function getStationGroupId(network: Network, stationId: string): string {
+  return findStationGroup(network, stationId)?.id ?? stationId;
+}

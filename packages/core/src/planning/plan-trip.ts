@@ -2,7 +2,8 @@ import { findScheduleDay, type ScheduleDay } from '../timetable/schedule';
 import { MAX_HEADWAY_MS } from '../timetable/service-status';
 import type { Planner } from './planner';
 import type { Route, RouteRequest, TimeConstraint } from './route';
-import { findTimetableLegs, listScheduledRoutes, listTypicalRoutes } from './route-search';
+import { listScheduledRoutes, listTypicalRoutes } from './route-search';
+import { hasJourneyAfter } from './timetable-search';
 
 export interface TripPlan {
   /**
@@ -27,10 +28,6 @@ function buildPlan(routes: Route[], constraint: TimeConstraint): TripPlan {
   return { status: routes.some(route => isNearRequestedTime(route, constraint)) ? 'scheduled' : 'noService', routes };
 }
 
-function isClosedAllDay(planner: Planner, request: RouteRequest, day: ScheduleDay): boolean {
-  return !findTimetableLegs(planner, request, day, { kind: 'departAt', time: day.startTime });
-}
-
 /** Plans a departure after the last train of `day` on the next day, and an arrival before its first on the previous. */
 function planOnAdjacentDay(
   planner: Planner,
@@ -50,8 +47,8 @@ function planWithinConstraint(planner: Planner, request: RouteRequest, constrain
   if (!day) return { status: 'noTimetable', routes: listTypicalRoutes(planner, request) };
 
   const routes = listScheduledRoutes(planner, request, day, constraint);
-  if (routes.length > 0 || isClosedAllDay(planner, request, day)) return buildPlan(routes, constraint);
-  return planOnAdjacentDay(planner, request, day, constraint);
+  const isOutsideServiceHours = routes.length === 0 && hasJourneyAfter(planner, request, day, day.startTime);
+  return isOutsideServiceHours ? planOnAdjacentDay(planner, request, day, constraint) : buildPlan(routes, constraint);
 }
 
 /** Plans the routes for `request`. No journey departs before `currentTime`. */

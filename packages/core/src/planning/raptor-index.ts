@@ -1,12 +1,26 @@
-import { getElement } from '../collections';
-import { listGroupStationIds, type Network } from '../network/network';
+import { getElement, groupBy } from '../collections';
+import { getStationGroupId, type Network } from '../network/network';
 import type { Direction } from '../schemas/primitives';
-import type { ScheduleDay } from '../timetable/schedule';
+import type { JourneyContext } from './journey';
 import { reverseDirection } from './reverse-trip';
+import { getPlatformTransferSeconds, type Platform } from './transfer-time';
+
+/** Where a rider boards or alights: a whole station, or in step-free mode, where the walks differ, one platform. */
+interface RaptorNode extends Platform {
+  index: number;
+  groupId: string;
+}
+
+interface RaptorTransfer {
+  fromNodeIndex: number;
+  toNodeIndex: number;
+  seconds: number;
+}
 
 export interface RaptorStop {
   stationId: string;
-  stationIndex: number;
+  groupId: string;
+  nodeIndex: number;
   arrivalOffset: number;
   departureOffset: number;
 }
@@ -19,37 +33,58 @@ export interface RaptorPattern {
   startSeconds: number[];
 }
 
-/** The trips of one service day, with stations numbered so that the search can keep its state in arrays. */
+/** The trips of one service day, with numbered nodes so that the search can keep its state in arrays. */
 export interface RaptorIndex {
-  /** The two codes of a two-level station share an index. Every index is less than the size of the map. */
-  stationIndexesById: Map<string, number>;
+  nodeCount: number;
+  nodesByGroupId: Map<string, RaptorNode[]>;
+  /** Includes the transfer from each node to itself. */
+  transfersByNodeIndex: Map<number, RaptorTransfer[]>;
   patterns: RaptorPattern[];
 }
 
-export function buildRaptorIndex(network: Network, day: ScheduleDay): RaptorIndex {
-  const stationIndexesById = new Map<string, number>();
+export function buildRaptorIndex(network: Network, context: JourneyContext): RaptorIndex {
+  const nodesByKey = new Map<string, RaptorNode>();
 
-  function ensureStationIndex(stationId: string): number {
-    const knownIndex = stationIndexesById.get(stationId);
-    if (knownIndex !== undefined) return knownIndex;
-
-    const newIndex = stationIndexesById.size;
-    for (const id of listGroupStationIds(network, stationId)) stationIndexesById.set(id, newIndex);
-    return newIndex;
+  function ensureNode(stationId: string, direction: Direction): RaptorNode {
+    const groupId = getStationGroupId(network, stationId);
+    const key = context.isStepFree ? `${stationId} ${direction}` : groupId;
+    const node = nodesByKey.get(key) ?? { index: nodesByKey.size, groupId, stationId, direction };
+    nodesByKey.set(key, node);
+    return node;
   }
 
-  const patterns = day.journeyTripGroups.map(({ pattern, startSeconds }) => ({
+  const patterns = context.day.journeyTripGroups.map(({ pattern, startSeconds }) => ({
     lineId: pattern.lineId,
     direction: pattern.direction,
-    stops: pattern.stationIds.map((stationId, index) => ({
-      stationId,
-      stationIndex: ensureStationIndex(stationId),
-      arrivalOffset: getElement(pattern.arrivalOffsets, index),
-      departureOffset: getElement(pattern.departureOffsets, index),
-    })),
+    stops: pattern.stationIds.map((stationId, stopIndex) => {
+      const node = ensureNode(stationId, pattern.direction);
+      return {
+        stationId,
+        groupId: node.groupId,
+        nodeIndex: node.index,
+        arrivalOffset: getElement(pattern.arrivalOffsets, stopIndex),
+        departureOffset: getElement(pattern.departureOffsets, stopIndex),
+      };
+    }),
     startSeconds,
   }));
-  return { stationIndexesById, patterns };
+  const nodesByGroupId = groupBy(nodesByKey.values(), node => node.groupId);
+  const transfers = [...nodesByGroupId.values()].flatMap(nodes => listTransfers(nodes, context));
+  return { nodeCount: nodesByKey.size, nodesByGroupId, transfersByNodeIndex: indexTransfers(transfers), patterns };
+}
+
+function listTransfers(stationNodes: RaptorNode[], { schedule, isStepFree }: JourneyContext): RaptorTransfer[] {
+  return stationNodes.flatMap(fromNode =>
+    stationNodes.map(toNode => ({
+      fromNodeIndex: fromNode.index,
+      toNodeIndex: toNode.index,
+      seconds: getPlatformTransferSeconds(schedule, fromNode, toNode, isStepFree),
+    }))
+  );
+}
+
+function indexTransfers(transfers: RaptorTransfer[]): Map<number, RaptorTransfer[]> {
+  return groupBy(transfers, transfer => transfer.fromNodeIndex);
 }
 
 /**
@@ -63,9 +98,14 @@ export function reverseRaptorIndex(index: RaptorIndex): RaptorIndex {
     stops: stops.map(reverseStop).reverse(),
     startSeconds: startSeconds.map(seconds => -seconds).reverse(),
   }));
-  return { ...index, patterns };
+  const transfers = [...index.transfersByNodeIndex.values()].flat().map(reverseTransfer);
+  return { ...index, patterns, transfersByNodeIndex: indexTransfers(transfers) };
 }
 
-function reverseStop({ stationId, stationIndex, arrivalOffset, departureOffset }: RaptorStop): RaptorStop {
-  return { stationId, stationIndex, arrivalOffset: -departureOffset, departureOffset: -arrivalOffset };
+function reverseStop({ stationId, groupId, nodeIndex, arrivalOffset, departureOffset }: RaptorStop): RaptorStop {
+  return { stationId, groupId, nodeIndex, arrivalOffset: -departureOffset, departureOffset: -arrivalOffset };
+}
+
+function reverseTransfer({ fromNodeIndex, toNodeIndex, seconds }: RaptorTransfer): RaptorTransfer {
+  return { fromNodeIndex: toNodeIndex, toNodeIndex: fromNodeIndex, seconds };
 }

@@ -1,17 +1,16 @@
 import { findLowerBound, getElement } from '../collections';
 import type { Leg } from '../schemas/trip';
 import type { RaptorIndex, RaptorPattern, RaptorStop } from './raptor-index';
-import { DEFAULT_TRANSFER_SECONDS } from './transfer-time';
 
-// RAPTOR, the round-based public transit router: round k finds the earliest arrival at every station with k trains.
+// RAPTOR, the round-based public transit router: round k finds the earliest arrival at every node with k trains.
 // Times are seconds after the start of the service day.
 
-/** How the search reached a station. */
+/** How the search reached a node. */
 interface Label {
   /** From when the rider can board a train here. */
   boardingSeconds: number;
-  /** Null at the origin. */
-  ride: { pattern: RaptorPattern; boarding: Boarding; toStop: RaptorStop } | null;
+  /** Undefined at the origin. */
+  alighting: Alighting | undefined;
 }
 
 interface Boarding {
@@ -21,34 +20,56 @@ interface Boarding {
   tripStartSeconds: number;
 }
 
-/** Arrays are indexed by station. */
+interface Alighting {
+  pattern: RaptorPattern;
+  boarding: Boarding;
+  stop: RaptorStop;
+}
+
+/** Arrays are indexed by node. */
 interface SearchState {
-  destinationIndex: number;
+  index: RaptorIndex;
+  destinationGroupId: string;
+  destinationAlighting: Alighting | undefined;
+  /** An arrival at or after this time cannot improve the result. */
+  deadlineSeconds: number;
   earliestArrivalSeconds: number[];
-  /** The stations whose arrival the previous round improved: the only ones where boarding can improve another. */
+  /** The nodes that the previous round reached earlier than before: the only ones where boarding can improve another. */
   previousLabels: (Label | undefined)[];
   labels: (Label | undefined)[];
+  hasNewLabels: boolean;
 }
 
 /** Rides `pattern` from end to end, always on the earliest trip that the previous round lets the rider board. */
 function scanPattern(pattern: RaptorPattern, state: SearchState): void {
-  const { destinationIndex, earliestArrivalSeconds, previousLabels, labels } = state;
-  const deadlineSeconds = getElement(earliestArrivalSeconds, destinationIndex);
+  const { deadlineSeconds, earliestArrivalSeconds, previousLabels } = state;
   let boarding: Boarding | undefined;
   for (const stop of pattern.stops) {
-    const { stationIndex } = stop;
     if (boarding) {
       const arrivalSeconds = boarding.tripStartSeconds + stop.arrivalOffset;
-      if (arrivalSeconds < deadlineSeconds && arrivalSeconds < getElement(earliestArrivalSeconds, stationIndex)) {
-        earliestArrivalSeconds[stationIndex] = arrivalSeconds;
-        labels[stationIndex] = {
-          boardingSeconds: arrivalSeconds + DEFAULT_TRANSFER_SECONDS,
-          ride: { pattern, boarding, toStop: stop },
-        };
+      if (arrivalSeconds < deadlineSeconds && arrivalSeconds < getElement(earliestArrivalSeconds, stop.nodeIndex)) {
+        recordArrival({ pattern, boarding, stop }, arrivalSeconds, state);
       }
     }
-    const label = previousLabels[stationIndex];
+    const label = previousLabels[stop.nodeIndex];
     if (label && label.boardingSeconds < deadlineSeconds) boarding = chooseBoarding(pattern, stop, label, boarding);
+  }
+}
+
+function recordArrival(alighting: Alighting, arrivalSeconds: number, state: SearchState): void {
+  const { groupId, nodeIndex } = alighting.stop;
+  state.earliestArrivalSeconds[nodeIndex] = arrivalSeconds;
+  if (groupId === state.destinationGroupId) {
+    state.destinationAlighting = alighting;
+    state.deadlineSeconds = arrivalSeconds;
+    return;
+  }
+
+  for (const { toNodeIndex, seconds } of state.index.transfersByNodeIndex.get(nodeIndex) ?? []) {
+    const boardingSeconds = arrivalSeconds + seconds;
+    if (boardingSeconds >= (state.labels[toNodeIndex]?.boardingSeconds ?? state.deadlineSeconds)) continue;
+    state.labels[toNodeIndex] = { boardingSeconds, alighting };
+    state.hasNewLabels = true;
   }
 }
 
@@ -75,50 +96,51 @@ function hasTripBetween({ stops, startSeconds }: RaptorPattern, fromSeconds: num
   return (startSeconds[tripIndex] ?? Infinity) + getElement(stops, 0).departureOffset < toSeconds;
 }
 
-function listLegs({ ride }: Label): Leg[] {
-  if (!ride) return [];
-  const { pattern, boarding, toStop } = ride;
+function listLegs({ pattern, boarding, stop }: Alighting): Leg[] {
   const leg = {
     lineId: pattern.lineId,
     direction: pattern.direction,
     fromStationId: boarding.stop.stationId,
-    toStationId: toStop.stationId,
-    stopCount: pattern.stops.indexOf(toStop) - pattern.stops.indexOf(boarding.stop),
-    scheduledMinutes: (toStop.arrivalOffset - boarding.stop.departureOffset) / 60,
+    toStationId: stop.stationId,
+    stopCount: pattern.stops.indexOf(stop) - pattern.stops.indexOf(boarding.stop),
+    scheduledMinutes: (stop.arrivalOffset - boarding.stop.departureOffset) / 60,
   };
-  return [...listLegs(boarding.label), leg];
+  const previousAlighting = boarding.label.alighting;
+  return previousAlighting ? [...listLegs(previousAlighting), leg] : [leg];
 }
 
-interface SearchWindow {
+interface RaptorQuery {
+  originGroupId: string;
+  destinationGroupId: string;
   departureSeconds: number;
   /** The arrival of a journey that is already known, which bounds the search, or `Infinity`. */
   maxArrivalSeconds: number;
 }
 
-/** Finds the legs of the earliest arrival at `destinationId`, with the fewest transfers among equally early ones. */
-export function findFastestLegs(
-  { stationIndexesById, patterns }: RaptorIndex,
-  originId: string,
-  destinationId: string,
-  { departureSeconds, maxArrivalSeconds }: SearchWindow
-): Leg[] | undefined {
-  const originIndex = stationIndexesById.get(originId);
-  const destinationIndex = stationIndexesById.get(destinationId);
-  if (originIndex === undefined || destinationIndex === undefined) return undefined;
-
-  const earliestArrivalSeconds = new Array<number>(stationIndexesById.size).fill(maxArrivalSeconds + 1);
-  earliestArrivalSeconds[originIndex] = departureSeconds;
-  let labels = new Array<Label | undefined>(stationIndexesById.size);
-  labels[originIndex] = { boardingSeconds: departureSeconds, ride: null };
-
-  const runningPatterns = patterns.filter(pattern => hasTripBetween(pattern, departureSeconds, maxArrivalSeconds));
-  let destinationLabel: Label | undefined;
-  while (labels.some(label => label !== undefined)) {
-    const previousLabels = labels;
-    labels = new Array<Label | undefined>(stationIndexesById.size);
-    const state = { destinationIndex, earliestArrivalSeconds, previousLabels, labels };
-    for (const pattern of runningPatterns) scanPattern(pattern, state);
-    destinationLabel = labels[destinationIndex] ?? destinationLabel;
+/** Finds the legs of the earliest arrival at the destination, with the fewest transfers among equally early ones. */
+export function findFastestLegs(index: RaptorIndex, query: RaptorQuery): Leg[] | undefined {
+  const { originGroupId, destinationGroupId, departureSeconds, maxArrivalSeconds } = query;
+  const state: SearchState = {
+    index,
+    destinationGroupId,
+    destinationAlighting: undefined,
+    deadlineSeconds: maxArrivalSeconds + 1,
+    earliestArrivalSeconds: new Array<number>(index.nodeCount).fill(maxArrivalSeconds + 1),
+    previousLabels: [],
+    labels: new Array<Label | undefined>(index.nodeCount),
+    hasNewLabels: true,
+  };
+  for (const node of index.nodesByGroupId.get(originGroupId) ?? []) {
+    state.earliestArrivalSeconds[node.index] = departureSeconds;
+    state.labels[node.index] = { boardingSeconds: departureSeconds, alighting: undefined };
   }
-  return destinationLabel && listLegs(destinationLabel);
+
+  const patterns = index.patterns.filter(pattern => hasTripBetween(pattern, departureSeconds, maxArrivalSeconds));
+  while (state.hasNewLabels) {
+    state.previousLabels = state.labels;
+    state.labels = new Array<Label | undefined>(index.nodeCount);
+    state.hasNewLabels = false;
+    for (const pattern of patterns) scanPattern(pattern, state);
+  }
+  return state.destinationAlighting && listLegs(state.destinationAlighting);
 }

@@ -1,8 +1,8 @@
 import { findLowerBound, getElement } from '../collections';
+import { memoizeByIdPair, memoizeByReference } from '../memoize';
 import type { Leg } from '../schemas/trip';
 import { SECOND_MS } from '../time/instants';
 import type { ScheduleDay, ScheduleTripGroup } from '../timetable/schedule';
-import { memoizeByReference } from '../memoize';
 
 /** One leg on one train of the timetable. */
 export interface Ride {
@@ -20,34 +20,28 @@ interface LegService {
   baseArrivalTime: number;
 }
 
-/** For each station code, the trip groups of a day that stop there, each with the index of that stop. */
-const getStopIndexesByStationId = memoizeByReference((day: ScheduleDay) => {
-  const stopIndexesByStationId = new Map<string, Map<ScheduleTripGroup, number>>();
-  for (const group of day.journeyTripGroups) {
-    group.pattern.stationIds.forEach((stationId, stopIndex) => {
-      const stopIndexes = stopIndexesByStationId.get(stationId) ?? new Map<ScheduleTripGroup, number>();
-      stopIndexesByStationId.set(stationId, stopIndexes.set(group, stopIndex));
-    });
-  }
-  return stopIndexesByStationId;
-});
+/** Lists the trip groups, of any line, that stop at `fromStationId` and later at `toStationId`. */
+function buildLegServices(day: ScheduleDay, fromStationId: string, toStationId: string): LegService[] {
+  return day.journeyTripGroups.flatMap(group => {
+    const { stationIds, departureOffsets, arrivalOffsets } = group.pattern;
+    const fromIndex = stationIds.indexOf(fromStationId);
+    const toIndex = fromIndex === -1 ? -1 : stationIds.indexOf(toStationId, fromIndex);
+    if (toIndex === -1) return [];
 
-/** Lists the trip groups, of any line, that stop at both ends of `leg` in order. */
-function listLegServices(day: ScheduleDay, leg: Leg): LegService[] {
-  const stopIndexesByStationId = getStopIndexesByStationId(day);
-  const toIndexes = stopIndexesByStationId.get(leg.toStationId);
-  const services: LegService[] = [];
-  stopIndexesByStationId.get(leg.fromStationId)?.forEach((fromIndex, group) => {
-    const toIndex = toIndexes?.get(group);
-    if (toIndex === undefined || toIndex < fromIndex) return;
-
-    services.push({
+    return {
       group,
-      baseDepartureTime: day.startTime + getElement(group.pattern.departureOffsets, fromIndex) * SECOND_MS,
-      baseArrivalTime: day.startTime + getElement(group.pattern.arrivalOffsets, toIndex) * SECOND_MS,
-    });
+      baseDepartureTime: day.startTime + getElement(departureOffsets, fromIndex) * SECOND_MS,
+      baseArrivalTime: day.startTime + getElement(arrivalOffsets, toIndex) * SECOND_MS,
+    };
   });
-  return services;
+}
+
+const getLegServiceCache = memoizeByReference((day: ScheduleDay) =>
+  memoizeByIdPair((fromStationId, toStationId) => buildLegServices(day, fromStationId, toStationId))
+);
+
+function listLegServices(day: ScheduleDay, leg: Leg): LegService[] {
+  return getLegServiceCache(day)(leg.fromStationId, leg.toStationId);
 }
 
 function findRide({ group, baseDepartureTime, baseArrivalTime }: LegService, tripIndex: number): Ride | undefined {

@@ -1,14 +1,13 @@
 import { listGroupStationIds } from '../network/network';
 import type { Leg } from '../schemas/trip';
-import { MINUTE_MS, SECOND_MS } from '../time/instants';
+import { MINUTE_MS } from '../time/instants';
 import type { Schedule, ScheduleDay } from '../timetable/schedule';
 import { findEarliestJourney, findLatestJourney, type Journey } from './journey';
 import { splitPathIntoLegs } from './path-legs';
 import type { Planner } from './planner';
-import { findFastestLegs } from './raptor';
-import { reverseLegs } from './reverse-trip';
 import { countClockMinutes, type Route, type RouteRequest, type TimeConstraint } from './route';
 import { selectRoutes, type RouteCandidate } from './route-selection';
+import { findTimetableLegs } from './timetable-search';
 import { listTrackPaths } from './track-graph';
 import { getTransferSeconds } from './transfer-time';
 
@@ -24,26 +23,6 @@ function listNetworkLegs({ trackGraph }: Planner, request: RouteRequest, avoided
   return listTrackPaths(trackGraph, request.originId, request.destinationId).map(path =>
     splitPathIntoLegs(path, avoidedIds)
   );
-}
-
-/**
- * Finds the best legs in the timetable of `day`, which has short turns and diversions that the network lacks.
- * Undefined if no journey costs `maxCostMinutes` or less.
- */
-export function findTimetableLegs(
-  planner: Planner,
-  { originId, destinationId }: RouteRequest,
-  day: ScheduleDay,
-  { kind, time }: TimeConstraint,
-  maxCostMinutes = Infinity
-): Leg[] | undefined {
-  const seconds = (time - day.startTime) / SECOND_MS;
-  const departureSeconds = kind === 'departAt' ? seconds : -seconds;
-  const window = { departureSeconds, maxArrivalSeconds: Math.round(departureSeconds + maxCostMinutes * 60) };
-  if (kind === 'departAt') return findFastestLegs(planner.getForwardIndex(day), originId, destinationId, window);
-
-  const reversedLegs = findFastestLegs(planner.getReverseIndex(day), destinationId, originId, window);
-  return reversedLegs && reverseLegs(reversedLegs);
 }
 
 function estimateMinutes(schedule: Schedule, legs: Leg[], isStepFree: boolean): number {

@@ -3,6 +3,7 @@ import { findScheduleDay } from '../timetable/schedule';
 import type { Planner } from './planner';
 import { findEarliestRide } from './rides';
 import { buildRouteChoice, type PlanningConditions } from './route-choice';
+import { hasJourneyAfter } from './timetable-search';
 
 export interface ServiceChange {
   /** The reason for the change: the first saved leg that no train runs for the rest of the service day. */
@@ -20,14 +21,19 @@ export function findServiceChange(
   trip: Trip,
   conditions: PlanningConditions
 ): ServiceChange | undefined {
-  const { currentTime } = conditions;
+  const { currentTime, isStepFree } = conditions;
   const day = findScheduleDay(planner.schedule, currentTime);
   const suspendedLeg = day && trip.legs.find(leg => !findEarliestRide(day, leg, currentTime));
   if (!suspendedLeg) return undefined;
 
-  const [route] = buildRouteChoice(planner, trip, conditions).options;
-  if (!route) return { suspendedLeg, replannedTrip: null };
+  const request = { originId: trip.originId, destinationId: trip.destinationId, isStepFree };
+  if (!hasJourneyAfter(planner, request, day, currentTime)) {
+    const hasRunToday =
+      trip.legs.every(leg => findEarliestRide(day, leg, day.startTime)) ||
+      hasJourneyAfter(planner, request, day, day.startTime);
+    return hasRunToday ? undefined : { suspendedLeg, replannedTrip: null };
+  }
 
-  const runsToday = route.journey !== null && route.journey.arrivalTime <= day.endTime;
-  return runsToday ? { suspendedLeg, replannedTrip: { ...trip, legs: route.legs } } : undefined;
+  const [route] = buildRouteChoice(planner, trip, conditions).options;
+  return route && { suspendedLeg, replannedTrip: { ...trip, legs: route.legs } };
 }
