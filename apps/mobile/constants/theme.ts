@@ -1,4 +1,4 @@
-import type { DelayBand } from '@pylon/core';
+import type { ConnectionLabel, DelayBand } from '@pylon/core';
 import type { TextStyle } from 'react-native';
 
 const LIGHT_COLORS = {
@@ -74,6 +74,12 @@ export const TONE_TOKENS: Record<Tone, { foreground: ColorToken; background: Col
   positive: { foreground: 'statusPositive', background: 'tintPositive' },
   warning: { foreground: 'statusWarning', background: 'tintWarning' },
   critical: { foreground: 'statusCritical', background: 'tintCritical' },
+};
+
+export const CONNECTION_TONES: Record<ConnectionLabel, Tone> = {
+  walk: 'positive',
+  hurry: 'warning',
+  'may miss': 'critical',
 };
 
 export const TYPE_SCALE = {

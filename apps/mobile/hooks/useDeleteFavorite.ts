@@ -1,5 +1,5 @@
 import type { Trip } from '@pylon/core';
-import { getFavoriteName } from '@/components/favorites/favorite-text';
+import { getFavoriteName } from '@/utils/format-trips';
 import { triggerHaptic } from '@/utils/haptics';
 import { useDependencies } from './useDependencies';
 import { useFavorites } from './useStores';

@@ -41,7 +41,7 @@ export function useArrivals(stationIds: string[]): LiveData<Arrival> {
     useTrainDataPolicy()
   );
   const { kind, observationTime } = arrivals.status;
-  // No train at all while the timetable has some is a failed feed, not an empty railway.
+  // An empty response while the timetable has service means that the feed has failed.
   const isEmpty = kind === 'live' && observationTime !== null && arrivals.data?.length === 0;
   const hasFeedFailed = isEmpty && getServiceStatus(schedule, stationIds, observationTime).kind === 'running';
   return hasFeedFailed ? { ...arrivals, status: { kind: 'unavailable', observationTime: null } } : arrivals;

@@ -12,7 +12,7 @@ export interface PollingPolicy {
   isStale: (observationTime: number, currentTime: number) => boolean;
 }
 
-/** The last successful response of a query. It outlasts a failed refresh. */
+/** The last successful response of a query. It is kept after a failed refresh. */
 type LastResponse<Item> = Snapshot<Item> & { hasRefreshFailed: boolean };
 
 export interface LiveData<Item> {

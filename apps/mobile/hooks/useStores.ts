@@ -2,6 +2,8 @@ import { useStore } from 'zustand';
 import type { StorageStatus } from '@/services/storage/monitored-storage';
 import type { DeviceStatus } from '@/stores/device-status-store';
 import type { FavoritesState } from '@/stores/favorites-store';
+import type { PermissionState } from '@/stores/permission-store';
+import type { SessionStoreState } from '@/stores/session-store';
 import type { SettingsState } from '@/stores/settings-store';
 import { useDependencies } from './useDependencies';
 
@@ -19,4 +21,12 @@ export function useDeviceStatus(): DeviceStatus {
 
 export function useStorageStatus(): StorageStatus {
   return useStore(useDependencies().riderStorage.statusStore);
+}
+
+export function useSession(): Pick<SessionStoreState, 'session' | 'pendingAction' | 'requestError'> {
+  return useStore(useDependencies().sessionStore);
+}
+
+export function usePermission(): PermissionState {
+  return useStore(useDependencies().permissionStore);
 }

@@ -35,7 +35,7 @@ function ArrivalsContent({ navigation, route }: StackScreenProps<'Arrivals'>): R
   const serviceChange = useServiceChange(usePlanner(), route.params.trip);
   const trip = serviceChange?.replannedTrip ?? route.params.trip;
   const { originId, destinationId, avoidOutages, legs } = trip;
-  const isClosed = serviceChange?.replannedTrip === null;
+  const isSuspended = serviceChange?.replannedTrip === null;
 
   function replanTrip(changes: Partial<TripQuery>): void {
     navigation.push('RouteChoice', { originId, destinationId, avoidOutages, ...changes });
@@ -43,7 +43,7 @@ function ArrivalsContent({ navigation, route }: StackScreenProps<'Arrivals'>): R
 
   const notices = (
     <>
-      {serviceChange && <ServiceChangeNotice network={network} serviceChange={serviceChange} />}
+      {serviceChange && <ServiceChangeNotice serviceChange={serviceChange} />}
       {stepFreeOn && <StepFreeNotices legs={legs} onReplan={replanTrip} />}
       <TripAlertBanner legs={legs} />
       <DelayAheadBanner legs={legs} />
@@ -62,7 +62,7 @@ function ArrivalsContent({ navigation, route }: StackScreenProps<'Arrivals'>): R
         />
       }
       footer={
-        !isClosed && (
+        !isSuspended && (
           <Button
             label="Already riding"
             variant="outlined"
@@ -72,7 +72,7 @@ function ArrivalsContent({ navigation, route }: StackScreenProps<'Arrivals'>): R
         )
       }
     >
-      {isClosed ? (
+      {isSuspended ? (
         <ScreenScrollView contentContainerStyle={styles.notices}>{notices}</ScreenScrollView>
       ) : (
         <TripArrivals

@@ -4,8 +4,8 @@ import { NetworkGate } from '@/components/data/NetworkGate';
 import { RouteTrainList } from '@/components/tracking/RouteTrainList';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { useDependencies } from '@/hooks/useDependencies';
-import { useSession } from '@/hooks/useSession';
 import { useStartTracking } from '@/hooks/useStartTracking';
+import { useSession } from '@/hooks/useStores';
 import type { StackScreenProps } from '@/navigation/routes';
 
 export function ChooseTrainScreen({ navigation, route }: StackScreenProps<'ChooseTrain'>): ReactElement {

@@ -2,7 +2,6 @@ import type { Trip } from '@pylon/core';
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { FavoriteForm, getDraftErrors, type FavoriteDraft } from '@/components/favorites/FavoriteForm';
-import { formatTripEnds, getFavoriteName } from '@/components/favorites/favorite-text';
 import { Button } from '@/components/ui/Button';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { useDeleteFavorite } from '@/hooks/useDeleteFavorite';
@@ -10,6 +9,7 @@ import { useDependencies } from '@/hooks/useDependencies';
 import { useOptionalNetwork } from '@/hooks/useStaticData';
 import { useFavorites } from '@/hooks/useStores';
 import type { StackScreenProps } from '@/navigation/routes';
+import { formatTripEndpoints, getFavoriteName } from '@/utils/format-trips';
 import { triggerHaptic } from '@/utils/haptics';
 
 const DISCARD_CONFIRMATION = { title: 'Discard your changes?', confirmLabel: 'Discard', cancelLabel: 'Keep editing' };
@@ -33,7 +33,7 @@ export function EditFavoriteScreen({ navigation, route }: StackScreenProps<'Edit
     void confirmAction(DISCARD_CONFIRMATION).then(isConfirmed => isConfirmed && navigation.dispatch(data.action));
   });
 
-  // Leaves after the render that lifts the guard above.
+  // An effect, because usePreventRemove blocks goBack until a render has passed it the new isFinished.
   useEffect(() => {
     if (isFinished) navigation.goBack();
   }, [isFinished, navigation]);
@@ -47,7 +47,7 @@ export function EditFavoriteScreen({ navigation, route }: StackScreenProps<'Edit
   return (
     <StackScreen
       title="Edit favorite"
-      overline={network && formatTripEnds(network, favorite)}
+      overline={network && formatTripEndpoints(network, favorite)}
       footer={<Button label="Save" isDisabled={hasErrors} onPress={saveDraft} />}
     >
       <FavoriteForm

@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 import { NetworkGate } from '@/components/data/NetworkGate';
-import { formatTripEnds } from '@/components/favorites/favorite-text';
 import { PlanNotices } from '@/components/route-choice/PlanNotices';
 import { QuerySummary } from '@/components/route-choice/QuerySummary';
 import { RouteActions } from '@/components/route-choice/RouteActions';
@@ -21,6 +20,7 @@ import { usePlanner } from '@/hooks/usePlanner';
 import { useStartTracking } from '@/hooks/useStartTracking';
 import { useSettings } from '@/hooks/useStores';
 import type { StackScreenProps } from '@/navigation/routes';
+import { formatTripEndpoints } from '@/utils/format-trips';
 
 function RouteChoiceContent({ navigation, route: { params: query } }: StackScreenProps<'RouteChoice'>): ReactElement {
   const planner = usePlanner();
@@ -50,7 +50,7 @@ function RouteChoiceContent({ navigation, route: { params: query } }: StackScree
   }
 
   return (
-    <StackScreen overline={formatTripEnds(network, query)} title="Choose a route">
+    <StackScreen overline={formatTripEndpoints(network, query)} title="Choose a route">
       <ScreenScrollView contentContainerStyle={styles.content}>
         <QuerySummary query={query} isStepFree={isStepFree} outageStatus={outageStatus} currentTime={currentTime} />
         {choice.options.length > 0 ? (
@@ -66,7 +66,6 @@ function RouteChoiceContent({ navigation, route: { params: query } }: StackScree
         {choice.options.map(option => (
           <RouteCard
             key={getRouteKey(option.legs)}
-            network={network}
             option={option}
             currentTime={currentTime}
             isSelected={option === selectedOption}
@@ -75,7 +74,6 @@ function RouteChoiceContent({ navigation, route: { params: query } }: StackScree
             {option.stepFreeAlternatives.map(alternative => (
               <StepFreeAlternativeNotice
                 key={alternative.replacedRole}
-                network={network}
                 alternative={alternative}
                 onChangeQuery={changes => navigation.setParams(changes)}
               />

@@ -11,8 +11,8 @@ import { StackScreen } from '@/components/ui/StackScreen';
 import { SPACING } from '@/constants/theme';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
-import { useSession } from '@/hooks/useSession';
 import { useOptionalNetwork } from '@/hooks/useStaticData';
+import { useSession } from '@/hooks/useStores';
 import type { StackScreenProps } from '@/navigation/routes';
 
 export function TripTrackerScreen({ navigation }: StackScreenProps<'TripTracker'>): ReactElement {

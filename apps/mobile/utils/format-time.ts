@@ -1,8 +1,6 @@
 import { DAY_MS, formatClockTime, HOUR_MS, MINUTE_MS, SERVICE_TIME_ZONE } from '@pylon/core';
 import { formatCount } from '@/utils/format-text';
 
-export { formatClockTime };
-
 const DAY_FORMAT = new Intl.DateTimeFormat('en-US', {
   timeZone: SERVICE_TIME_ZONE,
   weekday: 'short',

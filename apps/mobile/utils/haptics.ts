@@ -12,7 +12,7 @@ import { Platform } from 'react-native';
 const IOS_EFFECTS = {
   tap: () => impactAsync(ImpactFeedbackStyle.Light),
   selection: () => selectionAsync(),
-  snap: () => impactAsync(ImpactFeedbackStyle.Medium),
+  dragStart: () => impactAsync(ImpactFeedbackStyle.Medium),
   destructive: () => impactAsync(ImpactFeedbackStyle.Heavy),
   success: () => notificationAsync(NotificationFeedbackType.Success),
   failure: () => notificationAsync(NotificationFeedbackType.Warning),
@@ -27,7 +27,7 @@ export type HapticEventType = keyof typeof IOS_EFFECTS;
 const ANDROID_EFFECTS: Record<HapticEventType, AndroidHaptics> = {
   tap: AndroidHaptics.Virtual_Key,
   selection: AndroidHaptics.Clock_Tick,
-  snap: AndroidHaptics.Context_Click,
+  dragStart: AndroidHaptics.Context_Click,
   destructive: AndroidHaptics.Long_Press,
   success: AndroidHaptics.Context_Click,
   failure: AndroidHaptics.Long_Press,

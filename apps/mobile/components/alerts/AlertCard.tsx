@@ -43,7 +43,7 @@ export function AlertCard({ alert, affectedFavorites }: AlertCardProps): ReactEl
         <AppText variant="bodyStrong" color={TONE_TOKENS[tone].foreground} style={styles.severity}>
           {label}
         </AppText>
-        <LineBadgeList network={network} lineIds={lineIds} />
+        <LineBadgeList lineIds={lineIds} />
       </View>
       <AppText>{text}</AppText>
       <AppText variant="metadata" color="textMuted">

@@ -1,11 +1,11 @@
-import { SERVICE_TIME_ZONE } from '@pylon/core';
+import { formatClockTime, SERVICE_TIME_ZONE } from '@pylon/core';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import type { DateTimeInputProps } from '@/dependencies';
 import { useCurrentTime } from '@/hooks/useClock';
-import { formatClockTime, formatDay } from '@/utils/format-time';
+import { formatDay } from '@/utils/format-time';
 
 /** The system's compact picker on iOS; on Android, a button that opens the system's dialog. */
 export function NativeDateTimeInput({

@@ -14,7 +14,7 @@ interface BoardStatusProps {
   firstTrain: Arrival | undefined;
 }
 
-/** Heads a board. Overnight the feed has no trains to report, which must not read as a failure. */
+/** The data status above a board. It is hidden outside service hours, when an empty feed is not a failure. */
 export function BoardStatus({ board, status, firstTrain }: BoardStatusProps): ReactElement | null {
   const currentTime = useCurrentTime();
   if (isServicePaused(firstTrain, currentTime)) return null;

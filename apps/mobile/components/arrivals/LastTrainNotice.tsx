@@ -2,7 +2,7 @@ import { findEndOfService, type Arrival, type Leg } from '@pylon/core';
 import type { ReactElement } from 'react';
 import { EndOfServiceNotice } from '@/components/route-choice/EndOfServiceNotice';
 import { useRiderContext } from '@/hooks/useRiderContext';
-import { describeLastTrain } from './train-notes';
+import { describeLastTrain } from './last-train-note';
 
 interface LastTrainNoticeProps {
   legs: Leg[];
@@ -15,5 +15,5 @@ export function LastTrainNotice({ legs, listedDepartures }: LastTrainNoticeProps
   const { network, schedule, settings, currentTime } = context;
   const endOfService = findEndOfService({ schedule, legs, isStepFree: settings.stepFreeOn }, currentTime);
   if (!endOfService || listedDepartures.some(departure => describeLastTrain(legs, departure, context))) return null;
-  return <EndOfServiceNotice network={network} endOfService={endOfService} departureTime={undefined} />;
+  return <EndOfServiceNotice endOfService={endOfService} departureTime={undefined} />;
 }

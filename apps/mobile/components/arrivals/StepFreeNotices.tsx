@@ -18,14 +18,9 @@ export function StepFreeNotices({ legs, onReplan }: StepFreeNoticesProps): React
   const warnings = listOutageWarnings(network, legs, outages).filter(warning => warning.role !== 'passed');
   return (
     <>
-      <RouteOutages network={network} warnings={warnings} hasLocations />
+      <RouteOutages warnings={warnings} hasLocations />
       {listStepFreeAlternatives(network, legs, outages).map(alternative => (
-        <StepFreeAlternativeNotice
-          key={alternative.replacedRole}
-          network={network}
-          alternative={alternative}
-          onChangeQuery={onReplan}
-        />
+        <StepFreeAlternativeNotice key={alternative.replacedRole} alternative={alternative} onChangeQuery={onReplan} />
       ))}
       <OutageStatusNotice status={status} />
     </>

@@ -12,7 +12,7 @@ import { limitBoard, listBoardArrivals } from './board-state';
 import { BoardStatus } from './BoardStatus';
 import { EmptyBoard } from './EmptyBoard';
 import { LastTrainNotice } from './LastTrainNotice';
-import { describeLastTrain } from './train-notes';
+import { describeLastTrain } from './last-train-note';
 import { listTransferSections } from './transfer-sections';
 
 /** Few enough to leave the first transfer section on screen. */
@@ -55,16 +55,12 @@ export function TripArrivals({ legs, notices, onSelectTrain }: TripArrivalsProps
     header: <BoardStatus board={board} status={status} firstTrain={firstTrain} />,
     emptyState: <EmptyBoard status={status} firstTrain={firstTrain} onRetry={refreshQueries} />,
     footer: hiddenCount > 0 ? expandButton : undefined,
-    getRowProps: departure => {
-      const note = describeLastTrain(legs, departure, context);
-      return {
-        hasTransferPill: true,
-        footer: note?.text,
-        footerTone: note?.tone,
-        accessibilityHint: 'Starts tracking this train',
-        onPress: onSelectTrain,
-      };
-    },
+    getRowProps: departure => ({
+      hasTransferPill: true,
+      note: describeLastTrain(legs, departure, context),
+      accessibilityHint: 'Starts tracking this train',
+      onPress: onSelectTrain,
+    }),
   };
 
   return (

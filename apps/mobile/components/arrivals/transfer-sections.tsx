@@ -8,17 +8,18 @@ import {
 } from '@pylon/core';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
-import { SPACING } from '@/constants/theme';
+import type { RowNote } from '@/components/ui/CountdownRow';
+import { CONNECTION_TONES, SPACING } from '@/constants/theme';
 import type { ArrivalSection } from './ArrivalList';
 import { isBoardEmpty } from './board-state';
-import { CONNECTION_TONES, describeLastTrain, type TrainNote } from './train-notes';
+import { describeLastTrain } from './last-train-note';
 import { TransferHeader } from './TransferHeader';
 
 function describeDeparture(
   departure: Arrival,
   { legs, connection }: TransferBoard,
   context: RiderContext
-): TrainNote | undefined {
+): RowNote | undefined {
   if (departure === connection?.departure) {
     return { text: formatConnectionWait(connection), tone: CONNECTION_TONES[connection.label] };
   }
@@ -40,10 +41,7 @@ function buildTransferSection(transfer: TransferBoard, context: RiderContext): A
         No connecting train is listed after that.
       </AppText>
     ),
-    getRowProps: departure => {
-      const note = describeDeparture(departure, transfer, context);
-      return { footer: note?.text, footerTone: note?.tone };
-    },
+    getRowProps: departure => ({ note: describeDeparture(departure, transfer, context) }),
   };
 }
 

@@ -8,8 +8,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { ICON_SIZES, SCREEN_GUTTER, SPACING } from '@/constants/theme';
 import { useNetwork } from '@/hooks/useStaticData';
 import { joinLabelParts } from '@/utils/format-text';
+import { formatSpokenTripEndpoints, formatTripEndpoints, getFavoriteName } from '@/utils/format-trips';
 import { formatAlertWindow } from './alert-window-text';
-import { formatSpokenTripEnds, formatTripEnds, getFavoriteName } from './favorite-text';
 import { SwipeToDelete } from './SwipeToDelete';
 
 const HANDLE_WIDTH = ICON_SIZES.header + 2 * SCREEN_GUTTER;
@@ -37,23 +37,23 @@ export function EditableFavoriteRow({
   const name = getFavoriteName(favorite);
   const windowText = favorite.alertWindow && formatAlertWindow(favorite.alertWindow);
   const actions = [
-    { name: 'moveUp', label: 'Move up', run: onMoveUp },
-    { name: 'moveDown', label: 'Move down', run: onMoveDown },
-    { name: 'delete', label: 'Delete', run: onDelete },
-  ].filter(action => action.run);
+    { name: 'moveUp', label: 'Move up', handler: onMoveUp },
+    { name: 'moveDown', label: 'Move down', handler: onMoveDown },
+    { name: 'delete', label: 'Delete', handler: onDelete },
+  ].filter(action => action.handler);
 
   return (
     <SwipeToDelete onDelete={onDelete} onOpenChange={setIsSwipedOpen}>
       <ListRow
         accessibilityLabel={joinLabelParts([
           name,
-          formatSpokenTripEnds(network, favorite),
+          formatSpokenTripEndpoints(network, favorite),
           `alerts ${windowText ?? 'off'}`,
         ])}
         accessibilityHint="Edits the name and alerts"
         accessibilityActions={actions.map(action => ({ name: action.name, label: action.label }))}
         onAccessibilityAction={event =>
-          void actions.find(action => action.name === event.nativeEvent.actionName)?.run?.()
+          void actions.find(action => action.name === event.nativeEvent.actionName)?.handler?.()
         }
         onPress={() => !isSwipedOpen && onPress()}
         style={styles.row}
@@ -61,7 +61,7 @@ export function EditableFavoriteRow({
         <View style={styles.content}>
           <AppText variant="rowTitle">{name}</AppText>
           <AppText variant="metadata" color="textMuted">
-            {formatTripEnds(network, favorite)}
+            {formatTripEndpoints(network, favorite)}
           </AppText>
           <View style={styles.alertWindow}>
             <Icon

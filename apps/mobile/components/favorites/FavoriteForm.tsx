@@ -8,8 +8,7 @@ import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { SPACING } from '@/constants/theme';
-import { usePermission } from '@/hooks/usePermission';
-import { useSettings } from '@/hooks/useStores';
+import { usePermission, useSettings } from '@/hooks/useStores';
 import { AlertWindowFields } from './AlertWindowFields';
 
 /** The weekday morning commute. */
@@ -38,7 +37,7 @@ export function FavoriteForm({ draft, onChange, onDelete, onOpenSettings }: Favo
   const { notificationsOn } = useSettings().settings;
   const errors = getDraftErrors(draft);
 
-  function toggleAlerts(isEnabled: boolean): void {
+  function setAlertsEnabled(isEnabled: boolean): void {
     onChange({ ...draft, alertWindow: isEnabled ? DEFAULT_ALERT_WINDOW : null });
     if (isEnabled && notificationsOn) void requestPermission();
   }
@@ -52,7 +51,7 @@ export function FavoriteForm({ draft, onChange, onDelete, onOpenSettings }: Favo
           title="Alert notifications"
           subtitle="Hear about delays on this trip, on the days and at the times you choose"
           value={draft.alertWindow !== null}
-          onValueChange={toggleAlerts}
+          onValueChange={setAlertsEnabled}
         />
         {draft.alertWindow && (
           <AlertWindowFields

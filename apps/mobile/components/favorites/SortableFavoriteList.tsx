@@ -19,7 +19,7 @@ export function SortableFavoriteList({ onOpenFavorite }: SortableFavoriteListPro
   const deleteFavorite = useDeleteFavorite();
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
 
-  function moveAndAnnounce(fromIndex: number, toIndex: number): void {
+  function handleMoveAction(fromIndex: number, toIndex: number): void {
     moveFavorite(fromIndex, toIndex);
     AccessibilityInfo.announceForAccessibility(`Position ${toIndex + 1} of ${favorites.length}`);
   }
@@ -34,15 +34,15 @@ export function SortableFavoriteList({ onOpenFavorite }: SortableFavoriteListPro
         activeItemScale={1.02}
         dragActivationDelay={0}
         scrollableRef={scrollViewRef}
-        onDragStart={() => triggerHaptic('snap')}
+        onDragStart={() => triggerHaptic('dragStart')}
         onDragEnd={({ fromIndex, toIndex }) => moveFavorite(fromIndex, toIndex)}
         renderItem={({ item, index }) => (
           <EditableFavoriteRow
             favorite={item}
             onPress={() => onOpenFavorite(item)}
             onDelete={() => deleteFavorite(item)}
-            onMoveUp={index > 0 ? () => moveAndAnnounce(index, index - 1) : undefined}
-            onMoveDown={index < favorites.length - 1 ? () => moveAndAnnounce(index, index + 1) : undefined}
+            onMoveUp={index > 0 ? () => handleMoveAction(index, index - 1) : undefined}
+            onMoveDown={index < favorites.length - 1 ? () => handleMoveAction(index, index + 1) : undefined}
           />
         )}
       />

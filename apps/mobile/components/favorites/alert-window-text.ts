@@ -1,5 +1,4 @@
-import type { AlertWindow } from '@pylon/core';
-import { formatClockTime } from '@/utils/format-time';
+import { formatClockTime, type AlertWindow } from '@pylon/core';
 
 /** Indexed like `AlertWindow.days`. */
 export const DAY_NAMES = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];

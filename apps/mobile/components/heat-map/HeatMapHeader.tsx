@@ -1,4 +1,4 @@
-import { getStationName, listTerminalIds, type Direction, type Leg, type Line, type Network } from '@pylon/core';
+import { getStationName, listTerminalIds, type Direction, type Leg, type Line } from '@pylon/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DataStatusPill } from '@/components/data/DataStatusPill';
@@ -8,6 +8,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SPACING } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/useClock';
 import type { HeatMap } from '@/hooks/useHeatMap';
+import { useNetwork } from '@/hooks/useStaticData';
 import { createThemedStyles, useThemedStyles } from '@/hooks/useThemedStyles';
 import { formatLineNames } from '@/utils/format-lines';
 import { formatDayAndTime } from '@/utils/format-time';
@@ -17,14 +18,14 @@ const DIRECTIONS: Direction[] = [1, 2];
 export type LineDirection = Pick<Leg, 'lineId' | 'direction'>;
 
 interface HeatMapHeaderProps {
-  network: Network;
   line: Line;
   direction: Direction;
   heatMap: HeatMap;
   onChange: (selection: LineDirection) => void;
 }
 
-export function HeatMapHeader({ network, line, direction, heatMap, onChange }: HeatMapHeaderProps): ReactElement {
+export function HeatMapHeader({ line, direction, heatMap, onChange }: HeatMapHeaderProps): ReactElement {
+  const network = useNetwork();
   const { status, servicePause, updateTime } = heatMap;
   const styles = useThemedStyles(themedStyles);
   const currentTime = useCurrentTime();
@@ -34,7 +35,7 @@ export function HeatMapHeader({ network, line, direction, heatMap, onChange }: H
   });
   return (
     <View style={styles.header}>
-      <LinePicker network={network} lineId={line.id} onChange={lineId => onChange({ lineId, direction })} />
+      <LinePicker lineId={line.id} onChange={lineId => onChange({ lineId, direction })} />
       <SegmentedControl
         accessibilityLabel="Direction"
         options={directionOptions}
@@ -46,7 +47,7 @@ export function HeatMapHeader({ network, line, direction, heatMap, onChange }: H
           {formatLineNames(network, [line.id])}
           {updateTime !== null && ` · Updated ${formatDayAndTime(updateTime, currentTime)}`}
         </AppText>
-        {/* Overnight the feed has no trains to report, which must not read as a failure. */}
+        {/* Outside service hours, an empty feed is not a failure. */}
         {!servicePause && <DataStatusPill status={status} />}
       </View>
     </View>

@@ -9,12 +9,13 @@ import {
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RUSH_HOUR_PLUS_LABEL } from '@/components/arrivals/RushHourPlusIcon';
+import { OutageIcons } from '@/components/stations/OutageIcons';
 import { AppPressable } from '@/components/ui/AppPressable';
 import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
 import { StatusPill } from '@/components/ui/StatusPill';
 import { SPACING } from '@/constants/theme';
-import { formatOutageSummary, listUnitTypes } from '@/utils/format-outages';
+import { useNetwork } from '@/hooks/useStaticData';
+import { formatOutageSummary } from '@/utils/format-outages';
 import { formatCount, joinLabelParts } from '@/utils/format-text';
 import { BAND_DISPLAY, formatExtraTime, formatRunTimes } from './band-display';
 import { LegOutline } from './LegOutline';
@@ -22,7 +23,6 @@ import { SegmentDetails } from './SegmentDetails';
 import { StopTrack, TRACK_INSET } from './StopTrack';
 
 interface HeatMapRowProps {
-  network: Network;
   stop: HeatMapStop;
   /** The trains at the station or in its segment. */
   trains: HeatMapTrain[];
@@ -32,7 +32,7 @@ interface HeatMapRowProps {
   onPress: () => void;
 }
 
-function formatAccessibilityLabel({ network, stop, trains, outages, isExpanded }: HeatMapRowProps): string {
+function formatAccessibilityLabel(network: Network, { stop, trains, outages, isExpanded }: HeatMapRowProps): string {
   const { stationId, segment } = stop;
   const stationName = getStationName(network, stationId);
   const segmentParts = segment && [
@@ -52,18 +52,17 @@ function formatAccessibilityLabel({ network, stop, trains, outages, isExpanded }
 
 /** A station and the segment that leaves it, as one touch target. */
 export function HeatMapRow(props: HeatMapRowProps): ReactElement {
-  const { network, stop, trains, outages, isPreviousSegmentOnLeg, isExpanded, onPress } = props;
+  const { stop, trains, outages, isPreviousSegmentOnLeg, isExpanded, onPress } = props;
+  const network = useNetwork();
   const { stationId, segment } = stop;
   const isLegStart = segment?.isOnLeg && !isPreviousSegmentOnLeg;
   const isLegEnd = !segment?.isOnLeg && isPreviousSegmentOnLeg;
-  const label = formatAccessibilityLabel(props);
+  const label = formatAccessibilityLabel(network, props);
   const content = (
     <>
       <View style={[styles.station, isLegEnd && styles.legEnd]}>
         <AppText variant="stopName">{getStationName(network, stationId)}</AppText>
-        {listUnitTypes(outages).map(unitType => (
-          <Icon key={unitType} name={unitType} color="statusWarning" />
-        ))}
+        <OutageIcons outages={outages} />
         {isLegStart && (
           <View style={styles.legLabel}>
             <StatusPill label="Your trip" />

@@ -69,7 +69,7 @@ export function HeatMapStrip({ heatMap, header }: HeatMapStripProps): ReactEleme
         <>
           <HeatMapSummary heatMap={heatMap} onShowStop={showStop} />
           <View style={styles.legend}>
-            <LineOverview network={network} stops={stops} />
+            <LineOverview stops={stops} />
             <BandLegend />
             <OutageStatusNotice status={outages.status} />
           </View>
@@ -84,7 +84,6 @@ export function HeatMapStrip({ heatMap, header }: HeatMapStripProps): ReactEleme
                   </View>
                 )}
                 <HeatMapRow
-                  network={network}
                   stop={stop}
                   trains={trains.filter(train => train.stopKey === stop.key)}
                   outages={listStationOutages(network, outages.data ?? [], stop.stationId)}

@@ -22,9 +22,7 @@ export function HeatMapView({ selection, leg, onChange }: HeatMapViewProps): Rea
   const heatMap = useHeatMap(line, direction, leg);
   // With large text, a fixed header would leave a small phone no room for the strip.
   const isHeaderFixed = !useHasLargeText();
-  const header = (
-    <HeatMapHeader network={network} line={line} direction={direction} heatMap={heatMap} onChange={onChange} />
-  );
+  const header = <HeatMapHeader line={line} direction={direction} heatMap={heatMap} onChange={onChange} />;
   return (
     <>
       {isHeaderFixed && <View style={styles.fixedHeader}>{header}</View>}

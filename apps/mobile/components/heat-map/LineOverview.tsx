@@ -1,20 +1,21 @@
-import { getStationName, type HeatMapStop, type Network } from '@pylon/core';
+import { getStationName, type HeatMapStop } from '@pylon/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { SPACING } from '@/constants/theme';
+import { useNetwork } from '@/hooks/useStaticData';
 import { useTheme } from '@/hooks/useTheme';
 import { BAND_DISPLAY } from './band-display';
 
 const COLUMN_HEIGHT_PER_BAR_WIDTH = 2;
 
 interface LineOverviewProps {
-  network: Network;
   stops: HeatMapStop[];
 }
 
 /** The whole line at a glance: a column per segment and a gap between branches. Screen readers use the strip. */
-export function LineOverview({ network, stops }: LineOverviewProps): ReactElement {
+export function LineOverview({ stops }: LineOverviewProps): ReactElement {
+  const network = useNetwork();
   const { bandColors } = useTheme();
   const endStops = [...stops.slice(0, 1), ...stops.slice(-1)];
   return (

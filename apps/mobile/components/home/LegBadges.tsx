@@ -1,22 +1,24 @@
-import { listLegLineIds, type Leg, type Network } from '@pylon/core';
+import { listLegLineIds, type Leg } from '@pylon/core';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { LineBadgeList } from '@/components/ui/LineBadgeList';
 import { ICON_SIZES } from '@/constants/theme';
+import { useNetwork } from '@/hooks/useStaticData';
 
 interface LegBadgesProps {
-  network: Network;
   legs: Leg[];
 }
 
-export function LegBadges({ network, legs }: LegBadgesProps): ReactElement {
+export function LegBadges({ legs }: LegBadgesProps): ReactElement {
+  const network = useNetwork();
+
   return (
     <View style={styles.legs}>
       {legs.map((leg, index) => (
         <Fragment key={index}>
           {index > 0 && <Icon name="chevron-forward" size={ICON_SIZES.inline} color="textSubtle" />}
-          <LineBadgeList network={network} lineIds={listLegLineIds(network, leg)} />
+          <LineBadgeList lineIds={listLegLineIds(network, leg)} />
         </Fragment>
       ))}
     </View>

@@ -1,6 +1,7 @@
 import {
   findFirstTripTrain,
   findNextTrain,
+  formatClockTime,
   type Arrival,
   type ArrivalsResponse,
   type Leg,
@@ -9,18 +10,19 @@ import {
   type Trip,
 } from '@pylon/core';
 import { isServicePaused } from '@/components/arrivals/board-state';
-import { describeLastTrain, type TrainNote } from '@/components/arrivals/train-notes';
-import { formatClockTime, formatFirstTrain } from '@/utils/format-time';
+import { describeLastTrain } from '@/components/arrivals/last-train-note';
+import type { RowNote } from '@/components/ui/CountdownRow';
+import { formatFirstTrain } from '@/utils/format-time';
 
 export interface FavoriteSummary {
   /** The legs that run today. */
   legs: Leg[];
   nextTrain: Arrival | undefined;
   /** The most important thing to know besides the countdown. */
-  note: TrainNote | undefined;
+  note: RowNote | undefined;
 }
 
-function describeNextTrain(legs: Leg[], nextTrain: Arrival | undefined, context: RiderContext): TrainNote | undefined {
+function describeNextTrain(legs: Leg[], nextTrain: Arrival | undefined, context: RiderContext): RowNote | undefined {
   if (nextTrain?.kind === 'scheduled') {
     return { text: `Scheduled ${formatClockTime(nextTrain.arrivalTime)}`, tone: 'neutral' };
   }
@@ -42,6 +44,6 @@ export function summarizeFavorite(
   const { legs } = serviceChange?.replannedTrip ?? favorite;
   const nextTrain = findNextTrain(legs, response, context);
   const lastTrainNote = nextTrain && describeLastTrain(legs, nextTrain, context);
-  const changeNote: TrainNote | undefined = serviceChange && { text: 'Different route today', tone: 'warning' };
+  const changeNote: RowNote | undefined = serviceChange && { text: 'Different route today', tone: 'warning' };
   return { legs, nextTrain, note: lastTrainNote ?? changeNote ?? describeNextTrain(legs, nextTrain, context) };
 }

@@ -38,7 +38,7 @@ export function StationField({ label, stationId, outages, onPress }: StationFiel
         <AppText variant="rowTitle" color={station ? 'textDefault' : 'textSubtle'}>
           {text}
         </AppText>
-        {station && <LineBadgeList network={network} lineIds={station.lineIds} />}
+        {station && <LineBadgeList lineIds={station.lineIds} />}
         {stationOutages.length > 0 && <OutagePill outages={stationOutages} />}
       </View>
     </AppPressable>

@@ -22,7 +22,7 @@ interface TimeConstraintFieldProps {
   onChange: (value: TimeConstraint | undefined) => void;
 }
 
-function roundDown(time: number, stepMs: number): number {
+function floorTime(time: number, stepMs: number): number {
   return time - (time % stepMs);
 }
 
@@ -39,7 +39,7 @@ export function TimeConstraintField({ value, onChange }: TimeConstraintFieldProp
   }
 
   const maxTime = getElement(schedule.days, -1).endTime;
-  const time = value?.time ?? Math.min(roundDown(currentTime + HOUR_MS, DEFAULT_TIME_STEP_MS), maxTime);
+  const time = value?.time ?? Math.min(floorTime(currentTime + HOUR_MS, DEFAULT_TIME_STEP_MS), maxTime);
   return (
     <View style={styles.field}>
       <SegmentedControl
@@ -53,7 +53,7 @@ export function TimeConstraintField({ value, onChange }: TimeConstraintFieldProp
           label={value.kind === 'departAt' ? 'Departure' : 'Arrival'}
           hasDate
           time={time}
-          minTime={roundDown(currentTime, MINUTE_MS)}
+          minTime={floorTime(currentTime, MINUTE_MS)}
           maxTime={maxTime}
           onChange={newTime => onChange({ kind: value.kind, time: newTime })}
         />

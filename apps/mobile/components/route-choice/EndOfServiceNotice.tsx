@@ -1,10 +1,9 @@
-import { getStationName, type EndOfService, type Network } from '@pylon/core';
+import { formatClockTime, getStationName, type EndOfService } from '@pylon/core';
 import type { ReactElement } from 'react';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
-import { formatClockTime } from '@/utils/format-time';
+import { useNetwork } from '@/hooks/useStaticData';
 
 interface EndOfServiceNoticeProps {
-  network: Network;
   endOfService: EndOfService;
   /** The departure that the route's card shows. */
   departureTime: number | undefined;
@@ -17,10 +16,10 @@ function formatTitle(lastDepartureTime: number | null, departureTime: number | u
 }
 
 export function EndOfServiceNotice({
-  network,
   endOfService: { lastDepartureTime, missedConnection },
   departureTime,
 }: EndOfServiceNoticeProps): ReactElement {
+  const network = useNetwork();
   const message = missedConnection
     ? `The ${formatClockTime(missedConnection.departureTime)} train misses the last connection at ` +
       `${getStationName(network, missedConnection.missedLeg.fromStationId)}.`

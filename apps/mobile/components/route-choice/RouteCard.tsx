@@ -1,9 +1,10 @@
-import type { Network, RouteOption } from '@pylon/core';
+import type { RouteOption } from '@pylon/core';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppPressable } from '@/components/ui/AppPressable';
 import { Card } from '@/components/ui/Card';
 import { SPACING } from '@/constants/theme';
+import { useNetwork } from '@/hooks/useStaticData';
 import { EndOfServiceNotice } from './EndOfServiceNotice';
 import { formatSpokenRoute } from './format-route';
 import { RouteLegs } from './RouteLegs';
@@ -12,7 +13,6 @@ import { RouteSummary } from './RouteSummary';
 import { RouteTimeline } from './RouteTimeline';
 
 interface RouteCardProps {
-  network: Network;
   option: RouteOption;
   currentTime: number;
   isSelected: boolean;
@@ -21,14 +21,8 @@ interface RouteCardProps {
   children: ReactNode;
 }
 
-export function RouteCard({
-  network,
-  option,
-  currentTime,
-  isSelected,
-  onSelect,
-  children,
-}: RouteCardProps): ReactElement {
+export function RouteCard({ option, currentTime, isSelected, onSelect, children }: RouteCardProps): ReactElement {
+  const network = useNetwork();
   const { journey, endOfService, outageWarnings } = option;
   return (
     <Card isSelected={isSelected} style={styles.card}>
@@ -41,16 +35,10 @@ export function RouteCard({
         style={styles.route}
       >
         <RouteSummary route={option} currentTime={currentTime} />
-        {isSelected ? (
-          <RouteTimeline network={network} route={option} />
-        ) : (
-          <RouteLegs network={network} route={option} />
-        )}
+        {isSelected ? <RouteTimeline route={option} /> : <RouteLegs route={option} />}
       </AppPressable>
-      {endOfService && (
-        <EndOfServiceNotice network={network} endOfService={endOfService} departureTime={journey?.departureTime} />
-      )}
-      <RouteOutages network={network} warnings={outageWarnings} hasLocations={isSelected} />
+      {endOfService && <EndOfServiceNotice endOfService={endOfService} departureTime={journey?.departureTime} />}
+      <RouteOutages warnings={outageWarnings} hasLocations={isSelected} />
       {isSelected && children}
     </Card>
   );

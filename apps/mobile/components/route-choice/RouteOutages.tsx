@@ -1,22 +1,23 @@
-import { getStationName, type Network, type OutageWarning } from '@pylon/core';
+import { getStationName, type OutageWarning } from '@pylon/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { SPACING } from '@/constants/theme';
+import { useNetwork } from '@/hooks/useStaticData';
 import { formatOutageSummary, getPrimaryUnitType } from '@/utils/format-outages';
 import { formatList } from '@/utils/format-text';
 
 interface RouteOutagesProps {
-  network: Network;
   warnings: OutageWarning[];
   /** Adds where in the station each unit is. */
   hasLocations: boolean;
 }
 
 /** A banner for each station that the rider walks through, then one muted row for all that the train only stops at. */
-export function RouteOutages({ network, warnings, hasLocations }: RouteOutagesProps): ReactElement {
+export function RouteOutages({ warnings, hasLocations }: RouteOutagesProps): ReactElement {
+  const network = useNetwork();
   const passedWarnings = warnings.filter(warning => warning.role === 'passed');
   const passedOutages = passedWarnings.flatMap(warning => warning.outages);
   const passedNames = passedWarnings.map(warning => getStationName(network, warning.stationId));

@@ -1,11 +1,11 @@
-import type { Route } from '@pylon/core';
+import { formatClockTime, type Route } from '@pylon/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Countdown } from '@/components/ui/Countdown';
 import { StatusPill } from '@/components/ui/StatusPill';
 import { SPACING } from '@/constants/theme';
-import { formatClockTime, formatDay } from '@/utils/format-time';
+import { formatDay } from '@/utils/format-time';
 import { formatTransferCount } from './format-route';
 
 interface RouteSummaryProps {

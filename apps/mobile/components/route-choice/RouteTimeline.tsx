@@ -1,21 +1,15 @@
-import {
-  countClockMinutes,
-  findLine,
-  getStationName,
-  type Leg,
-  type Network,
-  type Ride,
-  type Route,
-} from '@pylon/core';
+import { countClockMinutes, formatClockTime, getStationName, type Leg, type Ride, type Route } from '@pylon/core';
 import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { LineBadge } from '@/components/ui/LineBadge';
 import { RADII, SPACING } from '@/constants/theme';
+import { useLineColor } from '@/hooks/useLineColor';
+import { useNetwork } from '@/hooks/useStaticData';
 import { createThemedStyles, useThemedStyles } from '@/hooks/useThemedStyles';
 import { formatLineNames } from '@/utils/format-lines';
 import { formatCount } from '@/utils/format-text';
-import { formatClockTime, formatMinutes } from '@/utils/format-time';
+import { formatMinutes } from '@/utils/format-time';
 import { describeLegTrains } from './format-route';
 
 const MARKER_DIAMETER = 12;
@@ -44,22 +38,23 @@ function StopLine({ name, time }: StopLineProps): ReactElement {
 }
 
 interface LegDetailsProps {
-  network: Network;
   leg: Leg;
   ride: Ride | undefined;
   /** Undefined on the first leg. */
   transferText: string | undefined;
 }
 
-function LegDetails({ network, leg, ride, transferText }: LegDetailsProps): ReactElement {
+function LegDetails({ leg, ride, transferText }: LegDetailsProps): ReactElement {
+  const network = useNetwork();
   const styles = useThemedStyles(themedStyles);
   const { lineId, headsign, otherLineIds } = describeLegTrains(network, leg, ride);
+  const lineColor = useLineColor(lineId);
   const minutes = ride ? countClockMinutes(ride.departureTime, ride.arrivalTime) : leg.scheduledMinutes;
   const details = [formatCount(leg.stopCount, 'stop'), formatMinutes(minutes)];
   if (otherLineIds.length > 0) details.push(`also ${formatLineNames(network, otherLineIds)}`);
   return (
     <View style={styles.leg}>
-      <View style={[styles.track, { backgroundColor: findLine(network, lineId)?.color }]} />
+      <View style={[styles.track, { backgroundColor: lineColor }]} />
       <View style={styles.legContent}>
         {transferText !== undefined && (
           <AppText variant="metadata" color="textMuted" style={styles.transfer}>
@@ -67,7 +62,7 @@ function LegDetails({ network, leg, ride, transferText }: LegDetailsProps): Reac
           </AppText>
         )}
         <View style={styles.train}>
-          <LineBadge network={network} lineId={lineId} />
+          <LineBadge lineId={lineId} />
           <AppText variant="metadata">{headsign}</AppText>
         </View>
         <AppText variant="metadata" color="textMuted">
@@ -84,12 +79,13 @@ function formatTransfer(previousRide: Ride | undefined, ride: Ride | undefined):
 }
 
 interface RouteTimelineProps {
-  network: Network;
   route: Route;
 }
 
 /** The stations where the rider boards and alights, joined by the train to take between them. */
-export function RouteTimeline({ network, route: { legs, journey } }: RouteTimelineProps): ReactElement {
+export function RouteTimeline({ route: { legs, journey } }: RouteTimelineProps): ReactElement {
+  const network = useNetwork();
+
   return (
     <View>
       {legs.map((leg, index) => {
@@ -98,7 +94,7 @@ export function RouteTimeline({ network, route: { legs, journey } }: RouteTimeli
         return (
           <Fragment key={leg.fromStationId}>
             <StopLine name={getStationName(network, leg.fromStationId)} time={ride?.departureTime} />
-            <LegDetails network={network} leg={leg} ride={ride} transferText={transferText} />
+            <LegDetails leg={leg} ride={ride} transferText={transferText} />
             {index === legs.length - 1 && (
               <StopLine name={getStationName(network, leg.toStationId)} time={ride?.arrivalTime} />
             )}

@@ -1,19 +1,19 @@
-import { getStationName, type Network, type StepFreeAlternative, type TripQuery } from '@pylon/core';
+import { getStationName, type StepFreeAlternative, type TripQuery } from '@pylon/core';
 import type { ReactElement } from 'react';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
+import { useNetwork } from '@/hooks/useStaticData';
 import { formatCount } from '@/utils/format-text';
 
 interface StepFreeAlternativeNoticeProps {
-  network: Network;
   alternative: StepFreeAlternative;
   onChangeQuery: (changes: Partial<TripQuery>) => void;
 }
 
 export function StepFreeAlternativeNotice({
-  network,
   alternative: { replacedRole, stationId, stopCount },
   onChangeQuery,
 }: StepFreeAlternativeNoticeProps): ReactElement {
+  const network = useNetwork();
   const isOrigin = replacedRole === 'origin';
   const name = getStationName(network, stationId);
   return (

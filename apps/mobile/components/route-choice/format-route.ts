@@ -1,4 +1,5 @@
 import {
+  formatClockTime,
   getStationName,
   listLegLineIds,
   listLegTerminalIds,
@@ -9,7 +10,7 @@ import {
 } from '@pylon/core';
 import { formatLineNames } from '@/utils/format-lines';
 import { formatCount, joinLabelParts } from '@/utils/format-text';
-import { formatClockTime, formatDayAndTime, formatSpokenMinutes } from '@/utils/format-time';
+import { formatDayAndTime, formatSpokenMinutes } from '@/utils/format-time';
 
 interface LegTrains {
   lineId: string;

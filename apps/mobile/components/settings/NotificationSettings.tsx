@@ -1,8 +1,7 @@
 import { ALIGHT_STOPS_BEFORE_OPTIONS } from '@pylon/core';
 import type { ReactElement } from 'react';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { usePermission } from '@/hooks/usePermission';
-import { useSettings } from '@/hooks/useStores';
+import { usePermission, useSettings } from '@/hooks/useStores';
 import { formatCount } from '@/utils/format-text';
 import { OptionsRow } from './OptionsRow';
 import { PermissionRow } from './PermissionRow';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Icon } from '@/components/ui/Icon';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { useDependencies } from '@/hooks/useDependencies';
-import { usePermission } from '@/hooks/usePermission';
+import { usePermission } from '@/hooks/useStores';
 
 const TITLE = 'Notification permission';
 

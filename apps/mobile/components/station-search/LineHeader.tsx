@@ -1,23 +1,23 @@
-import type { Network } from '@pylon/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { LineBadge } from '@/components/ui/LineBadge';
 import { SCREEN_GUTTER, SPACING } from '@/constants/theme';
+import { useNetwork } from '@/hooks/useStaticData';
 import { createThemedStyles, useThemedStyles } from '@/hooks/useThemedStyles';
 import { formatLineNames } from '@/utils/format-lines';
 
 interface LineHeaderProps {
-  network: Network;
   lineId: string;
 }
 
-export function LineHeader({ network, lineId }: LineHeaderProps): ReactElement {
+export function LineHeader({ lineId }: LineHeaderProps): ReactElement {
+  const network = useNetwork();
   const styles = useThemedStyles(themedStyles);
   const lineName = formatLineNames(network, [lineId]);
   return (
     <View accessible accessibilityRole="header" accessibilityLabel={lineName} style={styles.header}>
-      <LineBadge network={network} lineId={lineId} />
+      <LineBadge lineId={lineId} />
       <AppText variant="sectionLabel">{lineName}</AppText>
     </View>
   );

@@ -38,11 +38,10 @@ export function StationSearch({ isGroupedByLine = false, autoFocus, onSelect }: 
   }
 
   function renderItem({ item }: { item: StationListItem }): ReactElement {
-    if (item.kind === 'line') return <LineHeader network={network} lineId={item.lineId} />;
+    if (item.kind === 'line') return <LineHeader lineId={item.lineId} />;
     return (
       <View style={styles.station}>
         <StationRow
-          network={network}
           station={item.group}
           matchedText={item.matchedText}
           outages={listStationOutages(network, outages, item.group.id)}
@@ -57,7 +56,7 @@ export function StationSearch({ isGroupedByLine = false, autoFocus, onSelect }: 
       <View style={styles.controls}>
         <SearchField label="Search stations" value={queryText} onChangeText={setQueryText} autoFocus={autoFocus} />
         <OutageStatusNotice status={outageStatus} />
-        {hasLineHeaders && <LinePicker network={network} lineId={lineId} onChange={toggleLine} />}
+        {hasLineHeaders && <LinePicker lineId={lineId} onChange={toggleLine} />}
       </View>
       <FlashList
         // Each filter gets a new list, which starts at the top. FlashList can also throw when its data shrinks

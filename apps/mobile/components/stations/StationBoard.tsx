@@ -17,6 +17,7 @@ import { isBoardEmpty } from '@/components/arrivals/board-state';
 import { BoardStatus } from '@/components/arrivals/BoardStatus';
 import { EmptyBoard } from '@/components/arrivals/EmptyBoard';
 import { AppText } from '@/components/ui/AppText';
+import type { RowNote } from '@/components/ui/CountdownRow';
 import { LineBadgeList } from '@/components/ui/LineBadgeList';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SPACING } from '@/constants/theme';
@@ -31,20 +32,25 @@ const BOARD_OPTIONS: { value: keyof StationBoards; label: string }[] = [
   { value: 'terminating', label: 'Ending here' },
 ];
 
+const TERMINATING_NOTE: RowNote = { text: 'Ends here', tone: 'neutral' };
+
 interface StationBoardProps {
   stationId: string;
 }
 
-function formatEndStationPrediction(
+function describeEndStation(
   arrival: Arrival,
   trains: LiveTrain[],
   { network, currentTime }: RiderContext
-): string | undefined {
+): RowNote | undefined {
   const train = trains.find(({ trainId }) => trainId === arrival.trainId);
   const endStop = train?.stopTimes.find(({ stationId }) => stationId === arrival.endStationId);
   if (!endStop) return undefined;
   const minutes = getMinutesUntil(endStop.arrivalTime, currentTime);
-  return `Reaches ${getStationName(network, endStop.stationId)} in ${formatMinutes(minutes)}`;
+  return {
+    text: `Reaches ${getStationName(network, endStop.stationId)} in ${formatMinutes(minutes)}`,
+    tone: 'neutral',
+  };
 }
 
 /** A station's lines, outages and trains. Trains that end their run at the station are on a board of their own. */
@@ -73,15 +79,14 @@ export function StationBoard({ stationId }: StationBoardProps): ReactElement {
     header: <BoardStatus board={board} status={status} firstTrain={firstTrain} />,
     emptyState: <EmptyBoard status={status} firstTrain={firstTrain} onRetry={refreshStation} />,
     getRowProps: arrival => ({
-      footer:
-        boardName === 'departures' ? formatEndStationPrediction(arrival, trains.data ?? [], context) : 'Ends here',
+      note: boardName === 'departures' ? describeEndStation(arrival, trains.data ?? [], context) : TERMINATING_NOTE,
     }),
   };
   const lineNames = formatLineNames(network, lineIds);
   const header = (
     <View style={styles.header}>
       <View accessible accessibilityLabel={lineNames} style={styles.lines}>
-        <LineBadgeList network={network} lineIds={lineIds} />
+        <LineBadgeList lineIds={lineIds} />
         <AppText variant="metadata" color="textMuted">
           {lineNames}
         </AppText>

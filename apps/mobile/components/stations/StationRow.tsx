@@ -1,4 +1,4 @@
-import type { Network, Outage, StationGroup } from '@pylon/core';
+import type { Outage, StationGroup } from '@pylon/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
@@ -6,13 +6,13 @@ import { LineBadgeList } from '@/components/ui/LineBadgeList';
 import { ListRow } from '@/components/ui/ListRow';
 import { SPACING } from '@/constants/theme';
 import { useHasLargeText } from '@/hooks/useFontScale';
+import { useNetwork } from '@/hooks/useStaticData';
 import { formatLineNames } from '@/utils/format-lines';
 import { formatOutageSummary } from '@/utils/format-outages';
 import { joinLabelParts } from '@/utils/format-text';
 import { OutagePill } from './OutagePill';
 
 interface StationRowProps {
-  network: Network;
   station: StationGroup;
   /** The outages at `station`. */
   outages: Outage[];
@@ -21,7 +21,8 @@ interface StationRowProps {
   onPress: (station: StationGroup) => void;
 }
 
-export function StationRow({ network, station, outages, matchedText, onPress }: StationRowProps): ReactElement {
+export function StationRow({ station, outages, matchedText, onPress }: StationRowProps): ReactElement {
+  const network = useNetwork();
   const label = joinLabelParts([
     station.name,
     matchedText,
@@ -39,7 +40,7 @@ export function StationRow({ network, station, outages, matchedText, onPress }: 
             {matchedText}
           </AppText>
         ) : null}
-        <LineBadgeList network={network} lineIds={station.lineIds} />
+        <LineBadgeList lineIds={station.lineIds} />
         {isStacked && outagePill}
       </View>
       {!isStacked && outagePill}

@@ -17,7 +17,7 @@ import { LineBadge } from '@/components/ui/LineBadge';
 import { RollingText } from '@/components/ui/RollingText';
 import { FADE_DURATION_MS, SPACING, type ColorToken } from '@/constants/theme';
 import { useRiderContext } from '@/hooks/useRiderContext';
-import { useSession } from '@/hooks/useSession';
+import { useSession } from '@/hooks/useStores';
 import { useTripCountdown } from '@/hooks/useTripCountdown';
 import {
   formatRemainder,
@@ -74,7 +74,7 @@ function SessionCard({ session, onPress }: ActiveTripCardProps & { session: Trac
     >
       <Card>
         <View style={styles.header}>
-          <LineBadge network={network} lineId={getElement(legs, progress.currentLegIndex).lineId} />
+          <LineBadge lineId={getElement(legs, progress.currentLegIndex).lineId} />
           <View style={styles.headline}>
             <RollingText text={headline} variant="rowTitle" color={HEADLINE_COLORS[session.state]} />
           </View>

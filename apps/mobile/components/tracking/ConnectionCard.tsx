@@ -7,12 +7,11 @@ import {
 } from '@pylon/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CONNECTION_TONES } from '@/components/arrivals/train-notes';
 import { AppPressable } from '@/components/ui/AppPressable';
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
-import { ICON_SIZES, RADII, SPACING, TONE_TOKENS } from '@/constants/theme';
+import { CONNECTION_TONES, ICON_SIZES, RADII, SPACING, TONE_TOKENS } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 const CONNECTION_ICONS: Record<ConnectionLabel, IconName> = { walk: 'walk', hurry: 'run', 'may miss': 'alert-circle' };

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { MIN_TOUCH_TARGET, SPACING } from '@/constants/theme';
-import { useSession } from '@/hooks/useSession';
+import { useSession } from '@/hooks/useStores';
 
 interface CorrectionButtonsProps {
   /** Omitted if there is no train to miss. */

@@ -2,7 +2,7 @@ import { needsLiveData } from '@pylon/core';
 import type { ReactElement } from 'react';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { useClockValue } from '@/hooks/useClock';
-import { useSession } from '@/hooks/useSession';
+import { useSession } from '@/hooks/useStores';
 
 /** Neither platform lets a closed app begin live tracking at a set time, so the rider has to open it again. */
 export function LaterTripNotice(): ReactElement | null {

@@ -7,7 +7,7 @@ import { LineBadge } from '@/components/ui/LineBadge';
 import { SPACING } from '@/constants/theme';
 import { useNetwork } from '@/hooks/useStaticData';
 import { joinLabelParts } from '@/utils/format-text';
-import { formatLegTrainName } from './train-text';
+import { formatLegTrainName } from '@/utils/format-trains';
 import { formatTrainDetails, TrainDetails } from './TrainDetails';
 
 interface LegHeaderProps {
@@ -32,7 +32,7 @@ export function LegHeader({ leg, hasTimes }: LegHeaderProps): ReactElement {
       accessibilityLabel={joinLabelParts([title, formatTrainDetails(details), isComplete && 'completed'])}
       style={styles.row}
     >
-      <LineBadge network={network} lineId={leg.lineId} />
+      <LineBadge lineId={leg.lineId} />
       <View style={styles.text}>
         <AppText variant="bodyStrong" color={isComplete ? 'textMuted' : 'textDefault'}>
           {title}

@@ -1,14 +1,13 @@
 import { getElement, getStationName, type LegProgress, type Network, type TripProgress } from '@pylon/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CONNECTION_TONES } from '@/components/arrivals/train-notes';
 import { AppText } from '@/components/ui/AppText';
 import { LineBadge } from '@/components/ui/LineBadge';
-import { SPACING, TONE_TOKENS } from '@/constants/theme';
+import { CONNECTION_TONES, SPACING, TONE_TOKENS } from '@/constants/theme';
 import { useNetwork } from '@/hooks/useStaticData';
 import { isAlightingNext } from '@/utils/format-progress';
 import { formatCount, joinLabelParts } from '@/utils/format-text';
-import { formatLegTrainName } from './train-text';
+import { formatLegTrainName } from '@/utils/format-trains';
 
 const TIGHT_CONNECTION_LABEL = 'Tight connection';
 
@@ -38,7 +37,7 @@ export function NextStep({ progress }: NextStepProps): ReactElement {
   const isTight = connectionLabel !== 'walk';
   return (
     <View accessible accessibilityLabel={joinLabelParts([text, isTight && TIGHT_CONNECTION_LABEL])} style={styles.row}>
-      <LineBadge network={network} lineId={leg.lineId} />
+      <LineBadge lineId={leg.lineId} />
       <View style={styles.text}>
         <AppText variant="stopName">{text}</AppText>
         {isTight && (

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
-import { usePermission } from '@/hooks/usePermission';
-import { useSettings } from '@/hooks/useStores';
+import { usePermission, useSettings } from '@/hooks/useStores';
 
 interface PermissionBannerProps {
   onOpenSettings: () => void;

@@ -10,7 +10,7 @@ import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useArrivals } from '@/hooks/useLiveData';
 import { useRiderContext } from '@/hooks/useRiderContext';
-import { useSession } from '@/hooks/useSession';
+import { useSession } from '@/hooks/useStores';
 import { CorrectionButtons } from './CorrectionButtons';
 
 interface RebookingOfferProps {

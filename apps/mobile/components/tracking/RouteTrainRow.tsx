@@ -9,7 +9,7 @@ import { StatusPill } from '@/components/ui/StatusPill';
 import { SPACING } from '@/constants/theme';
 import { useNetwork } from '@/hooks/useStaticData';
 import { joinLabelParts } from '@/utils/format-text';
-import { formatTrainName } from './train-text';
+import { formatTrainName } from '@/utils/format-trains';
 import { formatTrainDetails, TrainDetails } from './TrainDetails';
 
 const TRACKED_LABEL = 'Tracking now';
@@ -35,7 +35,7 @@ export function RouteTrainRow({ train, isTracked, onPress }: RouteTrainRowProps)
       accessibilityHint="Tracks this train"
       onPress={onPress}
     >
-      <LineBadge network={network} lineId={train.lineId} />
+      <LineBadge lineId={train.lineId} />
       <View style={styles.text}>
         <AppText variant="rowTitle">{position}</AppText>
         <TrainDetails {...details} />

@@ -1,12 +1,12 @@
 import { formatClockTime, getStationName, listStationOutages, type Outage } from '@pylon/core';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { OutageIcons } from '@/components/stations/OutageIcons';
 import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
 import { SPACING } from '@/constants/theme';
 import { useNetwork } from '@/hooks/useStaticData';
 import { useTripCountdown } from '@/hooks/useTripCountdown';
-import { formatOutageSummary, listUnitTypes } from '@/utils/format-outages';
+import { formatOutageSummary } from '@/utils/format-outages';
 import { joinLabelParts } from '@/utils/format-text';
 import { formatMinutes, formatSpokenMinutes } from '@/utils/format-time';
 import { StopMarker } from './StopMarker';
@@ -61,9 +61,7 @@ export const StopRow = memo(function StopRow(props: StopRowProps): ReactElement 
       <View style={styles.text}>
         <View style={styles.nameLine}>
           <AppText variant={variant}>{name}</AppText>
-          {listUnitTypes(stationOutages).map(unitType => (
-            <Icon key={unitType} name={unitType} color="statusWarning" />
-          ))}
+          <OutageIcons outages={stationOutages} />
         </View>
         {role !== 'pass' && (
           <AppText variant="caption" color="textMuted">

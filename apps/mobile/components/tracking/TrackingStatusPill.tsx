@@ -2,8 +2,7 @@ import { getElement, type TripProgress } from '@pylon/core';
 import type { ReactElement } from 'react';
 import { DataStatusPill } from '@/components/data/DataStatusPill';
 import { StatusPill } from '@/components/ui/StatusPill';
-import { useSession } from '@/hooks/useSession';
-import { useDeviceStatus } from '@/hooks/useStores';
+import { useDeviceStatus, useSession } from '@/hooks/useStores';
 import { getRequestFailure } from '@/services/api/data-status';
 
 interface TrackingStatusPillProps {

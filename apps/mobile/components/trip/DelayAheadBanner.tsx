@@ -9,8 +9,8 @@ import { useSegments } from '@/hooks/useLiveData';
 import { useNetwork } from '@/hooks/useStaticData';
 import { formatMinutes } from '@/utils/format-time';
 
-/** Outlasts a tunnel without signal. An older reading says nothing about the track now. */
-const MAX_READING_AGE_MS = 15 * MINUTE_MS;
+/** Longer than a loss of signal in a tunnel. Older segment times no longer describe the track. */
+const MAX_SEGMENT_AGE_MS = 15 * MINUTE_MS;
 
 interface DelayAheadBannerProps {
   /** The rest of the trip. */
@@ -22,7 +22,7 @@ export function DelayAheadBanner({ legs }: DelayAheadBannerProps): ReactElement 
   const network = useNetwork();
   const navigation = useNavigation();
   const { data: segments = [], status } = useSegments(legs);
-  const isOutdated = useClockValue(currentTime => currentTime - (status.observationTime ?? 0) > MAX_READING_AGE_MS);
+  const isOutdated = useClockValue(currentTime => currentTime - (status.observationTime ?? 0) > MAX_SEGMENT_AGE_MS);
   const delays = listDelaysAhead(network, legs, segments);
   if (delays.length === 0 || isOutdated) return null;
 

@@ -1,10 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
-import { SPACING } from '@/constants/theme';
+import { SPACING, TONE_TOKENS, type Tone } from '@/constants/theme';
 import { useHasLargeText } from '@/hooks/useFontScale';
 import { AppText } from './AppText';
 import { Countdown } from './Countdown';
+import { Icon } from './Icon';
 import { ListRow } from './ListRow';
+
+export interface RowNote {
+  text: string;
+  tone: Tone;
+}
 
 interface CountdownRowProps extends AccessibilityProps {
   minutes: number | null;
@@ -12,9 +18,10 @@ interface CountdownRowProps extends AccessibilityProps {
   title: string;
   /** Precedes the title on its line. */
   badge?: ReactNode;
-  trailing?: ReactNode;
-  /** The lines below the title. */
-  children?: ReactNode;
+  subtitle?: string;
+  /** Pills and short texts, which wrap below the titles. */
+  children: ReactNode;
+  note?: RowNote;
   /** Replaces all of the row's content for screen readers. */
   accessibilityLabel: string;
   onPress?: () => void;
@@ -25,8 +32,9 @@ export function CountdownRow({
   isMuted,
   title,
   badge,
-  trailing,
+  subtitle,
   children,
+  note,
   ...rowProps
 }: CountdownRowProps): ReactElement {
   const isStacked = useHasLargeText();
@@ -40,9 +48,19 @@ export function CountdownRow({
           {badge}
           <AppText variant="rowTitle">{title}</AppText>
         </View>
-        {children}
+        {subtitle !== undefined && (
+          <AppText variant="metadata" color="textMuted">
+            {subtitle}
+          </AppText>
+        )}
+        <View style={styles.details}>{children}</View>
+        {note && (
+          <AppText variant="metadata" color={TONE_TOKENS[note.tone].foreground}>
+            {note.text}
+          </AppText>
+        )}
       </View>
-      {trailing}
+      {rowProps.onPress && <Icon name="chevron-forward" color="textSubtle" />}
     </ListRow>
   );
 }
@@ -50,4 +68,5 @@ export function CountdownRow({
 const styles = StyleSheet.create({
   content: { flex: 1, gap: SPACING.xs },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm, rowGap: SPACING.xs },
 });

@@ -1,9 +1,8 @@
-import { findLine, type Network } from '@pylon/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADII } from '@/constants/theme';
 import { useFontScale } from '@/hooks/useFontScale';
-import { useTheme } from '@/hooks/useTheme';
+import { useLineColor } from '@/hooks/useLineColor';
 import { getReadableTextColor } from '@/utils/contrast';
 import { AppText } from './AppText';
 
@@ -11,18 +10,16 @@ const DEFAULT_DIAMETER = 24;
 const FONT_SIZE_PER_DIAMETER = 11 / DEFAULT_DIAMETER;
 
 interface LineBadgeProps {
-  network: Network;
   lineId: string;
   /** A fixed size. By default the badge grows with the system font scale. */
   diameter?: number;
 }
 
 /** A line's code on its color. The enclosing row names the line in its accessibility label. */
-export function LineBadge({ network, lineId, diameter }: LineBadgeProps): ReactElement {
-  const { colors } = useTheme();
+export function LineBadge({ lineId, diameter }: LineBadgeProps): ReactElement {
+  const backgroundColor = useLineColor(lineId);
   const fontScale = useFontScale();
   const size = diameter ?? DEFAULT_DIAMETER * fontScale;
-  const backgroundColor = findLine(network, lineId)?.color ?? colors.strokeControl;
   const codeStyle = {
     color: getReadableTextColor(backgroundColor),
     fontSize: size * FONT_SIZE_PER_DIAMETER,

@@ -1,7 +1,7 @@
-import type { Network } from '@pylon/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { RADII } from '@/constants/theme';
+import { useNetwork } from '@/hooks/useStaticData';
 import { createThemedStyles, useThemedStyles } from '@/hooks/useThemedStyles';
 import { formatLineNames } from '@/utils/format-lines';
 import { AppPressable } from './AppPressable';
@@ -11,12 +11,12 @@ import { LineBadge } from './LineBadge';
 const BADGE_DIAMETER = 38;
 
 interface LinePickerProps {
-  network: Network;
   lineId: string | undefined;
   onChange: (lineId: string) => void;
 }
 
-export function LinePicker({ network, lineId, onChange }: LinePickerProps): ReactElement {
+export function LinePicker({ lineId, onChange }: LinePickerProps): ReactElement {
+  const network = useNetwork();
   const styles = useThemedStyles(themedStyles);
   return (
     <View accessibilityRole="radiogroup" accessibilityLabel="Line" style={styles.picker}>
@@ -30,7 +30,7 @@ export function LinePicker({ network, lineId, onChange }: LinePickerProps): Reac
           onPress={() => onChange(id)}
           style={[styles.ring, id === lineId && styles.selectedRing]}
         >
-          <LineBadge network={network} lineId={id} diameter={BADGE_DIAMETER} />
+          <LineBadge lineId={id} diameter={BADGE_DIAMETER} />
         </AppPressable>
       ))}
     </View>

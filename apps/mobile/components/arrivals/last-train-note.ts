@@ -1,26 +1,8 @@
-import {
-  findLastTrainWarning,
-  getStationName,
-  type Arrival,
-  type ConnectionLabel,
-  type Leg,
-  type RiderContext,
-} from '@pylon/core';
-import type { Tone } from '@/constants/theme';
-
-export interface TrainNote {
-  text: string;
-  tone: Tone;
-}
-
-export const CONNECTION_TONES: Record<ConnectionLabel, Tone> = {
-  walk: 'positive',
-  hurry: 'warning',
-  'may miss': 'critical',
-};
+import { findLastTrainWarning, getStationName, type Arrival, type Leg, type RiderContext } from '@pylon/core';
+import type { RowNote } from '@/components/ui/CountdownRow';
 
 /** Describes `departure` if it is the day's last one that completes `legs`, or a later one that does not. */
-export function describeLastTrain(legs: Leg[], departure: Arrival, context: RiderContext): TrainNote | undefined {
+export function describeLastTrain(legs: Leg[], departure: Arrival, context: RiderContext): RowNote | undefined {
   const { network, schedule, settings } = context;
   const warning = findLastTrainWarning({ schedule, legs, isStepFree: settings.stepFreeOn }, departure);
   if (!warning) return undefined;
