@@ -77,8 +77,8 @@ describe('without updates', () => {
   });
 
   test.each([
-    [45, 'earlier', 22.7],
-    [60, 'later', 34],
+    [60, 'earlier', 23.25],
+    [61, 'later', 33.45],
   ])('if a connection is missed by %i s, the estimate is timed for the %s train', (seconds, _, expectedMinute) => {
     const ride = new TestRide({ runs: [ORANGE_1, { ...RED_1, startMinute: 9 - seconds / 60 }, RED_2] });
 

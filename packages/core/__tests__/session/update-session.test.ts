@@ -36,7 +36,7 @@ describe('with live updates', () => {
   test('a delay that breaks the connection moves the rider to the next train', () => {
     const ride = new TestRide().pollUntil(2);
 
-    ride.runs = [{ ...ORANGE_1, startMinute: 8.25 }, RED_1, RED_2];
+    ride.runs = [{ ...ORANGE_1, startMinute: 9 }, RED_1, RED_2];
 
     expect(ride.pollUntil(21).session.trainIds).toEqual(['O1', 'R2']);
   });
@@ -47,6 +47,21 @@ describe('with live updates', () => {
     ride.runs = [RED_1, RED_2];
 
     expect(ride.pollUntil(21).session.trainIds).toEqual(['O1', 'R1']);
+  });
+
+  test.each([
+    [30, 'R1'],
+    [31, 'R2'],
+  ])('a rider who reaches the platform %i s after a train is assumed to board %s', (seconds, expected) => {
+    const ride = new TestRide({ runs: [ORANGE_1, { ...RED_1, startMinute: 9 - seconds / 60 }, RED_2] });
+
+    expect(ride.pollUntil(20).session.trainIds).toEqual(['O1', expected]);
+  });
+
+  test("the walk begins when the rider's train stops, not when a poll finds it standing", () => {
+    const { progress } = new TestRide().pollUntil(16.5).resumeAt(17.25);
+
+    expect(progress.legs[0]?.arrivalTime).toBe(getTestTime(17));
   });
 
   test('an older response does not move the train back', () => {

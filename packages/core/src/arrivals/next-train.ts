@@ -3,7 +3,7 @@ import type { Arrival } from '../live-data/arrival';
 import { isSameStation, listGroupStationIds } from '../network/network';
 import type { RiderContext } from '../rider-context';
 import type { Leg } from '../schemas/trip';
-import { DAY_MS } from '../time/instants';
+import { DAY_MS, HOUR_MS } from '../time/instants';
 import { listScheduledArrivals } from '../timetable/scheduled-arrivals';
 import { buildTripBoard } from './arrival-board';
 import type { ArrivalsResponse } from './arrivals-response';
@@ -24,17 +24,30 @@ export function findNextTrain(
 export function findFirstTripTrain(legs: Leg[], context: RiderContext): Arrival | undefined {
   const { fromStationId, toStationId } = getElement(legs, 0);
   const target = { toStationId, destinationId: getElement(legs, -1).toStationId };
-  return filterTowardDestination(context.network, listNextDayArrivals(fromStationId, context), target)[0];
+  return findFirstTrain(
+    fromStationId,
+    context,
+    arrivals => filterTowardDestination(context.network, arrivals, target)[0]
+  );
 }
 
 /** Finds the departure with which service resumes at a station, for an empty board. */
 export function findFirstStationTrain(stationId: string, context: RiderContext): Arrival | undefined {
-  return listNextDayArrivals(stationId, context).find(
-    arrival => !isSameStation(context.network, stationId, arrival.endStationId)
+  return findFirstTrain(stationId, context, arrivals =>
+    arrivals.find(arrival => !isSameStation(context.network, stationId, arrival.endStationId))
   );
 }
 
-function listNextDayArrivals(stationId: string, { network, schedule, currentTime }: RiderContext): Arrival[] {
-  const range = { startTime: currentTime, endTime: currentTime + DAY_MS };
-  return listScheduledArrivals(schedule, listGroupStationIds(network, stationId), range);
+/** Searches the timetable for the next day an hour at a time, because a whole day has up to a thousand arrivals. */
+function findFirstTrain(
+  stationId: string,
+  { network, schedule, currentTime }: RiderContext,
+  findTrain: (arrivals: Arrival[]) => Arrival | undefined
+): Arrival | undefined {
+  const stationIds = listGroupStationIds(network, stationId);
+  for (let startTime = currentTime; startTime < currentTime + DAY_MS; startTime += HOUR_MS) {
+    const train = findTrain(listScheduledArrivals(schedule, stationIds, { startTime, endTime: startTime + HOUR_MS }));
+    if (train) return train;
+  }
+  return undefined;
 }

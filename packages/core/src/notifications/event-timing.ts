@@ -15,17 +15,17 @@ const FINAL_APPROACH_MS = 75 * SECOND_MS;
 const MIN_NOTICE_MS = 45 * SECOND_MS;
 
 /** On a long segment, an estimate at the previous stop would come so early that the rider forgets it. */
-const MAX_NOTICE_PER_STOP_MS = 150 * SECOND_MS;
+const MAX_NOTICE_PER_STOP_MS = 100 * SECOND_MS;
 
 /** Three polls at the slowest setting. After this long without an update, the phone is offline or suspended. */
 const UPDATE_TIMEOUT_MS = 90 * SECOND_MS;
 
 /** The share of the time until a predicted arrival by which a train may be early. A late prompt is useless. */
-const EARLY_RUNNING_RATIO = 0.03;
-const MAX_EARLY_RUNNING_MS = 2 * MINUTE_MS;
+const EARLY_RUNNING_RATIO = 0.05;
+const MAX_EARLY_RUNNING_PER_LEG_MS = MINUTE_MS;
 
 /** About the error of the two predictions on which a connection depends. */
-const CONNECTION_TOLERANCE_MS = 45 * SECOND_MS;
+const CONNECTION_TOLERANCE_MS = MINUTE_MS;
 
 export interface EventTiming {
   /** Whether live data shows that the event is happening now. */
@@ -83,8 +83,9 @@ function estimateAlightEventTime(leg: TrackedLeg, alightStopsBefore: number): nu
 function getEarliestArrivalTime(session: TrackingSession, legIndex: number): number {
   const arrivalTime = getLegArrivalTime(getElement(session.legs, legIndex));
   const horizonMs = arrivalTime - Date.parse(session.lastUpdate);
-  const earlyRunningMs = Math.min(MAX_EARLY_RUNNING_MS, Math.round(horizonMs * EARLY_RUNNING_RATIO));
-  return arrivalTime - earlyRunningMs - getEarlierConnectionGainMs(session, legIndex);
+  const legCount = legIndex - session.currentLegIndex + 1;
+  const earlyRunningMs = Math.min(legCount * MAX_EARLY_RUNNING_PER_LEG_MS, Math.round(horizonMs * EARLY_RUNNING_RATIO));
+  return arrivalTime - Math.max(earlyRunningMs, getEarlierConnectionGainMs(session, legIndex));
 }
 
 /** Returns the time that the rider saves by catching a train which they are predicted to miss only narrowly. */

@@ -1,4 +1,4 @@
-import { isFreshResponse, type ArrivalsResponse } from '../arrivals/arrivals-response';
+import { DWELL_MS, isFreshResponse, type ArrivalsResponse } from '../arrivals/arrivals-response';
 import {
   buildConnection,
   findConnectingDeparture,
@@ -12,6 +12,7 @@ import type { Arrival } from '../live-data/arrival';
 import { getTransferSeconds } from '../planning/transfer-time';
 import type { RiderContext } from '../rider-context';
 import type { TrackedLeg, TrackingSession } from '../schemas/tracking-session';
+import { SECOND_MS } from '../time/instants';
 import { listLegDepartures } from './leg-departures';
 import { applyPredictedDuration, getRideDurationMs } from './ride-duration';
 import type { SessionObservation } from './session-observation';
@@ -21,6 +22,8 @@ import { assignDeparture, clearDeparture, getLegArrivalTime, hasBoarded } from '
 
 /** Enough for the trains that leave during the longest step-free walk and the one after the connection. */
 const MAX_ALTERNATIVE_COUNT = 6;
+
+const DOORS_OPEN_MS = 30 * SECOND_MS;
 
 /** Finds the connection with which leg `legIndex` begins, from the session's latest times. */
 export function findLegConnection(session: TrackingSession, legIndex: number): Connection | undefined {
@@ -106,17 +109,31 @@ export function reviseCurrentDeparture(
 ): TrackingSession {
   const leg = getCurrentLeg(session);
   const response = observation.arrivalsByStationId.get(leg.fromStationId);
-  if (hasBoarded(leg) || !isFreshResponse(response, context.currentTime)) return session;
+  if (hasBoarded(leg) || !response || !isFreshResponse(response, context.currentTime)) return session;
 
   const departures = listLegDepartures(leg, response, context.currentTime, context);
   const timing = findTransferTiming(session, session.currentLegIndex);
-  const first = timing ? findConnectingDeparture(departures, timing) : departures[0];
+  const first = timing ? findBoardableDeparture(departures, timing, response.observationTime) : departures[0];
   const expected = leg.departure && (findSameDeparture(departures, leg.departure) ?? leg.departure);
   const isEarlier = !leg.isChosen && first !== undefined && first.arrivalTime < (expected?.arrivalTime ?? Infinity);
   const revisedLeg = isEarlier
     ? { ...assignDeparture(context.network, leg, first), alternatives: listAlternatives(departures, first) }
     : { ...leg, alternatives: listAlternatives(departures, expected) };
   return replaceLeg(session, session.currentLegIndex, revisedLeg);
+}
+
+/** A train that arrives just before the rider still has its doors open. */
+function findBoardableDeparture(
+  departures: Arrival[],
+  timing: TransferTiming,
+  observationTime: number
+): Arrival | undefined {
+  const platformTime = getPlatformTime(timing);
+  return departures.find(({ arrivalTime }) => {
+    // A standing train is reported as arriving now.
+    const stopTime = arrivalTime > observationTime ? arrivalTime : arrivalTime - DWELL_MS;
+    return stopTime + DOORS_OPEN_MS >= platformTime;
+  });
 }
 
 function listAlternatives(departures: Arrival[], expected: Arrival | null): Arrival[] {

@@ -1,3 +1,4 @@
+import { DWELL_MS } from '../arrivals/arrivals-response';
 import { isStationAhead } from '../arrivals/toward-destination';
 import { getElement } from '../collections';
 import type { Arrival } from '../live-data/arrival';
@@ -20,17 +21,24 @@ export function hasPassedLeg(network: Network, train: LiveTrain, leg: Leg): bool
 export function applySighting(leg: TrackedLeg, train: LiveTrain): TrackedLeg {
   const timesByStationId = new Map(train.stopTimes.map(stop => [stop.stationId, stop.arrivalTime]));
   const nextStopIndex = leg.stops.findIndex(stop => timesByStationId.has(stop.stationId));
-  const stops = leg.stops.map(({ stationId, arrivalTime }, index) => {
-    const previousTime = index < nextStopIndex ? Math.min(arrivalTime, train.observationTime) : arrivalTime;
-    return { stationId, arrivalTime: timesByStationId.get(stationId) ?? previousTime };
-  });
+  const isAtStop = train.secondsToNext === 0 && train.nextStationId === getElement(leg.stops, nextStopIndex).stationId;
+
+  function getStopTime({ stationId, arrivalTime }: StopTime, index: number): number {
+    const pastTime = Math.min(arrivalTime, train.observationTime);
+    if (index < nextStopIndex) return pastTime;
+    // A standing train is reported as arriving now, but the rider's walk to a connection began when it stopped.
+    if (index === nextStopIndex && isAtStop && index > 0) return Math.max(pastTime, train.observationTime - DWELL_MS);
+    return timesByStationId.get(stationId) ?? arrivalTime;
+  }
+
+  const stops = leg.stops.map((stop, index) => ({ stationId: stop.stationId, arrivalTime: getStopTime(stop, index) }));
   return {
     ...leg,
     departure: buildLiveDeparture(train, getElement(stops, 0), leg.departure?.isDirect ?? false),
     isAfterLastTrain: false,
     stops,
     nextStopIndex,
-    isAtStop: train.secondsToNext === 0 && train.nextStationId === getElement(stops, nextStopIndex).stationId,
+    isAtStop,
     sightingTime: train.observationTime,
     absenceTime: null,
   };
