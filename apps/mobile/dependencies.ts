@@ -20,7 +20,7 @@ export interface DateTimeInputProps {
   onChange: (time: number) => void;
 }
 
-/** Everything that an entry point hands to the app. */
+/** Everything that an entry point passes to the app. */
 export interface AppDependencies extends Services {
   /** Resolves to whether the rider confirmed a destructive action. */
   confirmAction: (request: ConfirmationRequest) => Promise<boolean>;

@@ -62,6 +62,7 @@ export function createFakePushGateway({
       return Promise.resolve();
     },
     cancelNotification: id => Promise.resolve(pendingById.delete(id)),
+    cancelAllNotifications: () => Promise.resolve(pendingById.clear()),
     getPermissionStatus: () => Promise.resolve(gateway.permissionStatus),
     requestPermission() {
       if (gateway.permissionStatus === 'undetermined') gateway.permissionStatus = 'granted';

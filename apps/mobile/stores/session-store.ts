@@ -10,6 +10,7 @@ export interface SessionStoreState {
   pendingAction: 'start' | 'update' | null;
   /** Why a request of the latest update failed, or `null` if all succeeded. */
   requestError: Error | null;
+  /** Keeps a session that is already in memory, which is newer than the stored one. */
   loadSession: () => Promise<void>;
   saveSession: (session: TrackingSession) => Promise<void>;
   removeSession: () => Promise<void>;
@@ -24,7 +25,8 @@ export function createSessionStore(storage: KeyValueStorage): StoreApi<SessionSt
     requestError: null,
 
     loadSession: async () => {
-      set({ session: (await record.load()) ?? null });
+      const storedSession = await record.load();
+      set(({ session }) => ({ session: session ?? storedSession ?? null }));
     },
 
     saveSession: session => {

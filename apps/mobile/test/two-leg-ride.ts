@@ -98,3 +98,7 @@ export async function startRide(device: TestDevice) {
   await device.startTracking(TWO_LEG_TRIP);
   return ride;
 }
+
+export function getPromptTriggerTime({ pushGateway }: TestDevice) {
+  return pushGateway.listPendingNotifications().find(({ title }) => title === 'Time to get off soon')!.triggerTime;
+}

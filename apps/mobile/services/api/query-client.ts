@@ -16,7 +16,6 @@ export function createQueryClient(): QueryClient {
     defaultOptions: {
       // The last response is the offline fallback, and there is at most one per station or line, so none is evicted.
       queries: { retry: shouldRetry, networkMode: 'always', gcTime: Infinity },
-      mutations: { retry: shouldRetry, networkMode: 'always', gcTime: Infinity },
     },
   });
 }

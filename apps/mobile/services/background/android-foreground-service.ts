@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@pylon/core';
 import { Mutex } from 'async-mutex';
-import { addEventListener as addLinkListener } from 'expo-linking';
+import { clearInitialURL, getLinkingURL } from 'expo-linking';
 import { AppState } from 'react-native';
 import BackgroundService, { type BackgroundTaskOptions } from 'react-native-background-actions';
 import type { ForegroundService, OngoingNotification } from './foreground-service';
@@ -33,10 +33,16 @@ export function createAndroidForegroundService(): ForegroundService {
   };
 }
 
+/** Every tap resumes the activity. React Native's `url` event is not sent if the tap has to create that activity. */
 function subscribeToTaps(handler: () => void): () => void {
-  const subscription = addLinkListener('url', ({ url }) => {
-    if (url === NOTIFICATION_URL) handler();
-  });
+  function checkLastUrl(): void {
+    if (getLinkingURL() !== NOTIFICATION_URL) return;
+    clearInitialURL();
+    handler();
+  }
+
+  const subscription = AppState.addEventListener('change', checkLastUrl);
+  checkLastUrl();
   return () => subscription.remove();
 }
 

@@ -2,7 +2,7 @@ import { needsLiveData } from '@pylon/core';
 import type { Services } from '@/services/create-services';
 import type { NotificationTarget } from '@/services/notifications/push-gateway';
 import type { ForegroundService } from './foreground-service';
-import { buildOngoingNotification } from './ongoing-notification';
+import { buildOngoingNotification, STARTING_NOTIFICATION } from './ongoing-notification';
 
 /** Returns whether a tracked trip or a favorite's alert window can lead to a notification. */
 export function expectsNotifications({ canNotify, findActiveSessionId, favoritesStore }: Services): boolean {
@@ -16,7 +16,7 @@ export async function pollServer(services: Services): Promise<void> {
   if (expectsNotifications(services)) await services.checkIncidents();
 }
 
-/** Catches up after a launch, a suspension or a lost connection, during which the permission and token may change. */
+/** Synchronizes after a launch, a suspension or a lost connection, during which the permission and token may change. */
 export async function resumeWork(services: Services): Promise<void> {
   await services.hydration;
   await services.permissionStore.getState().loadPermissionStatus();
@@ -25,6 +25,8 @@ export async function resumeWork(services: Services): Promise<void> {
 }
 
 export async function syncForegroundService(services: Services, foregroundService: ForegroundService): Promise<void> {
+  // Android starts the service only in the foreground, and the rider may lock the phone before the server answers.
+  if (services.sessionStore.getState().pendingAction === 'start') return foregroundService.show(STARTING_NOTIFICATION);
   if (services.findActiveSessionId() === null) return foregroundService.stop();
 
   const context = await services.loadContext();

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 import type { BackgroundTask } from './background-task';
@@ -8,6 +9,8 @@ const TASK_NAME = 'pylon-refresh';
 const MIN_INTERVAL_MINUTES = 15;
 
 export function createExpoBackgroundTask(): BackgroundTask {
+  // The library skips a call if the task is in the requested state, so a call must not overlap the opposite one.
+  const mutex = new Mutex();
   return {
     define(handler) {
       defineTask(TASK_NAME, async () => {
@@ -15,10 +18,11 @@ export function createExpoBackgroundTask(): BackgroundTask {
         return BackgroundTaskResult.Success;
       });
     },
-    // Both calls do nothing when the task is already in the requested state.
     setEnabled: isEnabled =>
-      isEnabled
-        ? registerTaskAsync(TASK_NAME, { minimumInterval: MIN_INTERVAL_MINUTES })
-        : unregisterTaskAsync(TASK_NAME),
+      mutex.runExclusive(() =>
+        isEnabled
+          ? registerTaskAsync(TASK_NAME, { minimumInterval: MIN_INTERVAL_MINUTES })
+          : unregisterTaskAsync(TASK_NAME)
+      ),
   };
 }

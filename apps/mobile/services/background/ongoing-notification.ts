@@ -2,6 +2,11 @@ import { formatClockTime, getStationName, getTripProgress, type RiderContext, ty
 import { formatStopHeadline, hasArrivalEstimate } from '@/utils/format-progress';
 import type { OngoingNotification } from './foreground-service';
 
+export const STARTING_NOTIFICATION: OngoingNotification = {
+  title: 'Finding your train',
+  body: 'Your trip is starting',
+};
+
 export function buildOngoingNotification(session: TrackingSession, context: RiderContext): OngoingNotification {
   const progress = getTripProgress(session, context);
   const destinationName = getStationName(context.network, session.trip.destinationId);

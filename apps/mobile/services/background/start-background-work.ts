@@ -91,19 +91,21 @@ export function startBackgroundWork(
   function startBackgroundTask(): void {
     const syncTask = (): void => runJob(backgroundTask.setEnabled(expectsNotifications(services)));
     watchValue(() => expectsNotifications(services), syncTask);
-    syncTask();
+    // After a failed read, the stores may lack the alert window or the trip that enabled the task.
+    if (!services.riderStorage.statusStore.getState().hasFailedRead) syncTask();
   }
 
   function startForegroundService(service: ForegroundService): void {
     const syncService = (): void => runJob(syncForegroundService(services, service));
     watchValue(() => sessionStore.getState().session, syncService);
+    watchValue(() => sessionStore.getState().pendingAction, syncService);
     // Android starts the service only in the foreground, so it must not wait for a poll's response.
     watchValue(() => deviceStatusStore.getState().isForeground, syncService);
     syncService();
     unsubscribers.push(service.onPress(() => openTarget(services, { screen: 'TripTracker' })));
   }
 
-  backgroundTask.define(() => resumeWork(services));
+  backgroundTask.define(() => resumeWork(services).catch(services.errorReporter.reportError));
   void services.hydration.then(() => {
     startPolling();
     startNotifications();

@@ -7,7 +7,7 @@ export interface FailedRequest {
 }
 
 export interface ErrorReporter {
-  /** Reports an error that reached the error boundary. */
+  /** Reports an error that the error boundary or a background job caught. */
   reportError: (error: unknown) => void;
   recordFailedRequest: (request: FailedRequest) => void;
 }

@@ -24,7 +24,7 @@ export interface DeviceRegistrar {
 
 export function createDeviceRegistrar(options: DeviceRegistrarOptions): DeviceRegistrar {
   const { api, storage, pushGateway, canNotify, findActiveSessionId } = options;
-  // The id is stored for exactly as long as the server may hold a record under it.
+  // The id is removed only after the server has deleted its record.
   const deviceIdRecord = openRecord(storage, { name: 'device-id', version: 1, schema: z.uuid() });
   const mutex = new Mutex();
   // Not persisted, so each launch renews the registration, which expires on the server.

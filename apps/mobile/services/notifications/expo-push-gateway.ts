@@ -57,6 +57,7 @@ export function createExpoPushGateway(storage: KeyValueStorage): PushGateway {
       await scheduleNotification(notification);
     },
     cancelNotification,
+    cancelAllNotifications: Notifications.cancelAllScheduledNotificationsAsync,
     async getPermissionStatus() {
       const { status, canAskAgain } = await Notifications.getPermissionsAsync();
       // Android 13+ gives the same answer before the first request as after one refusal.

@@ -13,12 +13,13 @@ const CHANNELS: Record<NotificationKind, NotificationChannel> = {
   outage: 'alerts',
 };
 
-/** Hands the rules' notifications to the gateway. A failure is reported, not thrown, so that tracking continues. */
+/** Passes the rules' notifications to the gateway. A failure is reported, not thrown, so that tracking continues. */
 export interface Notifier {
   /** Presents `notification` now or at its trigger time. A tap opens `screen`. */
   postNotification: (notification: RiderNotification, screen: NotificationTarget['screen']) => Promise<void>;
   /** Resolves to whether the notification was still pending. */
   cancelNotification: (id: string) => Promise<boolean>;
+  cancelAllNotifications: () => Promise<void>;
 }
 
 export function createNotifier(
@@ -42,5 +43,7 @@ export function createNotifier(
         reportError(error);
         return false;
       }),
+
+    cancelAllNotifications: () => pushGateway.cancelAllNotifications().catch(reportError),
   };
 }

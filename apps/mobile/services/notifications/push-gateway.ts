@@ -29,6 +29,7 @@ export interface PushGateway {
   schedule: (notification: LocalNotification) => Promise<void>;
   /** Resolves to whether the notification was still pending. A delivered notification stays in the tray. */
   cancelNotification: (id: string) => Promise<boolean>;
+  cancelAllNotifications: () => Promise<void>;
   getPermissionStatus: () => Promise<PermissionStatus>;
   /** Shows the system dialog, unless the rider has already given a final answer. */
   requestPermission: () => Promise<PermissionStatus>;

@@ -31,10 +31,9 @@ export function createSessionWriter(sessionStore: StoreApi<SessionStoreState>, n
     for (const notification of changes.notifications) await notifier.postNotification(notification, 'TripTracker');
   }
 
+  // Also cancels the notifications of a session that a failed read or write has lost.
   async function discardSession(): Promise<void> {
-    const { session } = sessionStore.getState();
-    if (!session) return;
-    for (const { id } of session.scheduledNotifications) await notifier.cancelNotification(id);
+    await notifier.cancelAllNotifications();
     await removeSession();
   }
 

@@ -28,10 +28,13 @@ import { createSessionWriter } from './session-writer';
 import { fetchObservation, type TrackingFeed } from './tracking-feed';
 
 /**
- * A rider may lock the phone right after "Start tracking", and the system then suspends the app within seconds. After
- * this time the session starts from the timetable, and starts again when the responses arrive.
+ * A rider may lock the phone right after starting or correcting a trip, and the system then suspends the app within
+ * seconds. After this time the action is applied from the timetable, and applied again when the responses arrive.
  */
-const START_TIMEOUT_MS = 2 * SECOND_MS;
+const ACTION_TIMEOUT_MS = 2 * SECOND_MS;
+
+/** Only a suspension delays the responses for longer. The rider may have boarded by then, so they are ignored. */
+const MAX_RESPONSE_DELAY_MS = 10 * SECOND_MS;
 
 /** How long after its arrival time an ended session stays on Home if the rider does not close it. */
 const ENDED_SESSION_LIFETIME_MS = 30 * MINUTE_MS;
@@ -91,10 +94,25 @@ export function createTracker({ feed, notifier, sessionStore, loadContext }: Tra
     });
   }
 
+  /** Replaces session `id`, which an action built without waiting for `request`, once that request has ended. */
+  async function reapplyAction(
+    id: string,
+    request: Promise<SessionObservation>,
+    buildSession: (observation: SessionObservation, context: RiderContext) => TrackingSession
+  ): Promise<void> {
+    sessionStore.setState({ pendingAction: 'update' });
+    const deadlineTime = (await loadContext()).currentTime + MAX_RESPONSE_DELAY_MS;
+    const observation = await request;
+    await writeSession(id, async ({ notifiedEvents, scheduledNotifications }, context) => {
+      if (context.currentTime > deadlineTime) return;
+      await commitSession({ ...buildSession(observation, context), notifiedEvents, scheduledNotifications }, context);
+    });
+  }
+
   async function startTracking(trip: Trip, selection: TrainSelection = { kind: 'next' }): Promise<void> {
     const start = { id: createUuid(), trip, selection };
     const request = observeTrains(({ network }) => getStartRequests(trip, network));
-    const observation = await waitWithTimeout(request, START_TIMEOUT_MS);
+    const observation = await waitWithTimeout(request, ACTION_TIMEOUT_MS);
     await writeMutex.runExclusive(async () => {
       await discardSession();
       const context = await loadContext();
@@ -102,22 +120,21 @@ export function createTracker({ feed, notifier, sessionStore, loadContext }: Tra
     });
     if (observation) return;
 
-    sessionStore.setState({ pendingAction: 'update' });
-    const lateObservation = await request;
-    await writeSession(start.id, ({ notifiedEvents, scheduledNotifications }, context) =>
-      commitSession(
-        { ...startSession(start, lateObservation, context), notifiedEvents, scheduledNotifications },
-        context
-      )
-    );
+    await reapplyAction(start.id, request, (lateObservation, context) => startSession(start, lateObservation, context));
   }
 
   async function correctTracking(correction: SessionCorrection): Promise<void> {
     const { session } = sessionStore.getState();
     if (!session) return;
-    const observation = await observeTrains(() => getCorrectionRequests(session));
+    const request = observeTrains(() => getCorrectionRequests(session));
+    const observation = await waitWithTimeout(request, ACTION_TIMEOUT_MS);
     await writeSession(session.id, (latestSession, context) =>
-      commitSession(correctSession(latestSession, correction, observation, context), context)
+      commitSession(correctSession(latestSession, correction, observation ?? EMPTY_OBSERVATION, context), context)
+    );
+    if (observation) return;
+
+    await reapplyAction(session.id, request, (lateObservation, context) =>
+      correctSession(session, correction, lateObservation, context)
     );
   }
 

@@ -8,7 +8,7 @@ jest.mock('react-native-background-actions', () => ({
   updateNotification: jest.fn(),
 }));
 
-jest.mock('expo-linking', () => ({ addEventListener: jest.fn() }));
+jest.mock('expo-linking', () => ({ clearInitialURL: jest.fn(), getLinkingURL: jest.fn() }));
 
 const linking = jest.requireMock('expo-linking');
 const library = jest.requireMock('react-native-background-actions');
@@ -109,14 +109,35 @@ it('resets the library when the system never runs the task, so that a later upda
   expect(library.stop).toHaveBeenCalledTimes(1);
 });
 
-it("reports a tap when the system opens the notification's link", async () => {
-  const service = createAndroidForegroundService();
+describe('a tap on the notification', () => {
   const handler = jest.fn();
-  service.onPress(handler);
-  service.show(NOTIFICATION);
-  await runServiceTask();
 
-  linking.addEventListener.mock.lastCall[1]({ url: library.start.mock.lastCall[1].linkingURI });
+  function resumeActivity() {
+    jest.mocked(AppState.addEventListener).mock.lastCall![1]('active');
+  }
 
-  expect(handler).toHaveBeenCalledTimes(1);
+  async function tapNotification() {
+    createAndroidForegroundService().show(NOTIFICATION);
+    await runServiceTask();
+    linking.getLinkingURL.mockReturnValue(library.start.mock.lastCall[1].linkingURI);
+    linking.clearInitialURL.mockImplementation(() => linking.getLinkingURL.mockReturnValue(null));
+  }
+
+  it('is reported when it has launched the process', async () => {
+    await tapNotification();
+
+    createAndroidForegroundService().onPress(handler);
+
+    expect(handler).toHaveBeenCalledTimes(1);
+  });
+
+  it('is reported once when it resumes or recreates the activity', async () => {
+    createAndroidForegroundService().onPress(handler);
+
+    await tapNotification();
+    resumeActivity();
+    resumeActivity();
+
+    expect(handler).toHaveBeenCalledTimes(1);
+  });
 });

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
 import { createExpoBackgroundTask } from '@/services/background/expo-background-task';
 
@@ -37,4 +38,17 @@ it('unregisters the defined task when disabled', async () => {
   await task.setEnabled(false);
 
   expect(unregisterTaskAsync).toHaveBeenCalledWith(taskName);
+});
+
+it('registers only after an earlier unregistration has finished', async () => {
+  const { task } = defineBackgroundTask();
+  const events: string[] = [];
+  jest
+    .mocked(unregisterTaskAsync)
+    .mockImplementationOnce(async () => void events.push(await setImmediate('unregistered')));
+  jest.mocked(registerTaskAsync).mockImplementationOnce(async () => void events.push('registered'));
+
+  await Promise.all([task.setEnabled(false), task.setEnabled(true)]);
+
+  expect(events).toEqual(['unregistered', 'registered']);
 });

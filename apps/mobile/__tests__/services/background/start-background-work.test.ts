@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@pylon/core';
 import { buildFavorite } from '@/test/stub-builders';
 import { startTestDevice } from '@/test/test-device';
-import { ARRIVAL_MINUTE, startRide } from '@/test/two-leg-ride';
+import { ARRIVAL_MINUTE, startRide, TWO_LEG_TRIP } from '@/test/two-leg-ride';
 
 describe('timers', () => {
   beforeEach(() => {
@@ -39,6 +39,25 @@ describe('timers', () => {
 });
 
 describe('foreground service', () => {
+  it('starts before the server answers, because the rider may lock the phone meanwhile', async () => {
+    const device = await startTestDevice();
+    const showNotification = jest.spyOn(device.foregroundService, 'show');
+
+    await startRide(device);
+
+    expect(showNotification.mock.calls[0]).toMatchObject([{ title: 'Finding your train' }]);
+  });
+
+  it('keeps running when another trip replaces the current one', async () => {
+    const device = await startTestDevice();
+    await startRide(device);
+    const stopService = jest.spyOn(device.foregroundService, 'stop');
+
+    await device.startTracking(TWO_LEG_TRIP);
+
+    expect(stopService).not.toHaveBeenCalled();
+  });
+
   it('shows the next stop and the arrival time', async () => {
     const device = await startTestDevice();
     const ride = await startRide(device);
@@ -110,6 +129,16 @@ describe('background task', () => {
 
     const alertWindow = { days: [1], start: '07:00', end: '09:00' };
     device.services.favoritesStore.getState().updateFavorite(favorite.id, { alertWindow });
+
+    expect(device.backgroundTask.isEnabled).toBe(true);
+  });
+
+  it('stays enabled after a launch that cannot read the storage', async () => {
+    const device = await startTestDevice();
+    await startRide(device);
+    device.storage.isReadable = false;
+
+    await device.restart();
 
     expect(device.backgroundTask.isEnabled).toBe(true);
   });

@@ -22,13 +22,21 @@ it('sends an unchanged registration once', async () => {
   ]);
 });
 
-it('sends the session id when tracking starts, and clears it when tracking stops', async () => {
+it('sends the session id when tracking starts', async () => {
   const device = await startRegisteredDevice();
 
   await startRide(device);
+
   await waitForLastRequest(device, { body: { sessionId: device.getSession()!.id } });
+});
+
+it('clears the session id when tracking stops', async () => {
+  const device = await startRegisteredDevice();
+  await startRide(device);
+  await device.services.syncRegistration();
 
   await device.services.tracker.stopTracking();
+
   await waitForLastRequest(device, { body: { sessionId: null } });
 });
 

@@ -23,8 +23,17 @@ function startDeviceWithWindow(start: string, options: TestDeviceOptions = {}) {
 }
 
 describe('a tracked trip', () => {
-  it('announces a new alert once, and not one that was already in effect', async () => {
+  it('does not announce an alert that was already in effect', async () => {
     const device = await startTestDevice({ stub: { alerts: [buildAlert()] } });
+    const ride = await startRide(device);
+
+    await ride.pollUntil(1);
+
+    expect(listIncidentNotifications(device)).toEqual([]);
+  });
+
+  it('announces a new alert once across a restart', async () => {
+    const device = await startTestDevice();
     const ride = await startRide(device);
     await ride.pollUntil(0.5);
 

@@ -1,8 +1,12 @@
-import type { SessionState } from '@pylon/core';
+import { SECOND_MS, type SessionState } from '@pylon/core';
+import { buildArrival, buildTrip, getTestTime, TEST_TIME } from '@pylon/core/test/builders';
+import { buildTestTimetable } from '@pylon/core/test/timetable-builder';
+import type { Tracker } from '@/services/tracking/tracker';
 import { startTestDevice, type TestDevice } from '@/test/test-device';
-import { ARRIVAL_MINUTE, startRide } from '@/test/two-leg-ride';
+import { ARRIVAL_MINUTE, getPromptTriggerTime, startRide } from '@/test/two-leg-ride';
 import { waitUntil } from '@/test/wait-until';
 
+const SHORT_TRIP = buildTrip(['OR K04 C01']);
 const ALL_EVENTS = ['approaching', 'transfer', 'alight', 'arrived'];
 
 /** The session is in `state` at `minute`, and in `laterState` 6 minutes later. `events` are those of the whole ride. */
@@ -102,4 +106,75 @@ it('repeats nothing when the app resumes after the whole ride', async () => {
 
   expect(device.getSession()?.state).toBe('arrived');
   expect(listDeliveredEvents(device)).toEqual(ALL_EVENTS);
+});
+
+describe.each([
+  {
+    action: 'a start',
+    hasSession: false,
+    runAction: (tracker: Tracker) => tracker.startTracking(SHORT_TRIP),
+    departureMinute: 10,
+  },
+  {
+    action: 'a missed train',
+    hasSession: true,
+    runAction: (tracker: Tracker) => tracker.correctTracking({ kind: 'missedTrain' }),
+    departureMinute: 20,
+  },
+])('$action on a slow connection', ({ hasSession, runAction, departureMinute }) => {
+  const liveArrival = buildArrival({
+    trainId: 'O1',
+    lineId: 'OR',
+    stationId: 'K04',
+    endStationId: 'D13',
+    arrivalTime: getTestTime(departureMinute - 5),
+  });
+
+  /** Runs the action for 2 seconds. The response of /predictions arrives only on `finishAction`. */
+  async function startAction() {
+    const timetable = buildTestTimetable({ 'OR K04 D13': ['12:10', '12:20', '12:30'] });
+    const device = await startTestDevice({ permissionStatus: 'granted', stub: { timetable } });
+    await device.loadStaticData();
+    if (hasSession) await device.startTracking(SHORT_TRIP);
+    const snapshot = { items: [liveArrival], responseTime: TEST_TIME, observationTime: TEST_TIME };
+    let sendResponse: () => void;
+    jest
+      .spyOn(device.services.api, 'fetchArrivals')
+      .mockReturnValue(new Promise(resolve => (sendResponse = () => resolve(snapshot))));
+
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+    const completion = runAction(device.services.tracker);
+    await jest.advanceTimersByTimeAsync(2 * SECOND_MS);
+    jest.useRealTimers();
+
+    function finishAction() {
+      sendResponse();
+      return completion;
+    }
+    return { device, finishAction };
+  }
+
+  it("schedules the prompt for the timetable's train before the server answers", async () => {
+    const { device } = await startAction();
+
+    expect(getPromptTriggerTime(device)).toBeGreaterThan(getTestTime(departureMinute));
+  });
+
+  it('changes to the next live train when the server answers', async () => {
+    const { device, finishAction } = await startAction();
+
+    await finishAction();
+
+    expect(device.getSession()?.trainIds).toEqual(['O1']);
+  });
+
+  it('keeps the train that the rider has boarded when a suspension delays the answer', async () => {
+    const { device, finishAction } = await startAction();
+    const triggerTime = getPromptTriggerTime(device);
+    device.advanceTime(departureMinute + 2);
+
+    await finishAction();
+
+    expect(getPromptTriggerTime(device)).toBe(triggerTime);
+  });
 });

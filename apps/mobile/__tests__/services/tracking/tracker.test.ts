@@ -1,17 +1,12 @@
-import { MINUTE_MS, SECOND_MS, type Arrival } from '@pylon/core';
-import { buildArrival, buildTrip, getTestTime, TEST_TIME } from '@pylon/core/test/builders';
+import { MINUTE_MS } from '@pylon/core';
+import { buildTrip, getTestTime } from '@pylon/core/test/builders';
 import { buildTestTimetable } from '@pylon/core/test/timetable-builder';
-import type { Snapshot } from '@/services/api/api-client';
 import { startTestDevice, type TestDevice } from '@/test/test-device';
-import { ARRIVAL_MINUTE, startRide, TWO_LEG_TRIP } from '@/test/two-leg-ride';
+import { ARRIVAL_MINUTE, getPromptTriggerTime, runTrains, startRide, TWO_LEG_TRIP } from '@/test/two-leg-ride';
 import { waitUntil } from '@/test/wait-until';
 
 function listPendingTitles({ pushGateway }: TestDevice) {
   return pushGateway.listPendingNotifications().map(notification => notification.title);
-}
-
-function getPromptTriggerTime({ pushGateway }: TestDevice) {
-  return pushGateway.listPendingNotifications().find(({ title }) => title === 'Time to get off soon')!.triggerTime;
 }
 
 describe('a ride with live updates', () => {
@@ -109,6 +104,17 @@ describe('scheduled notifications', () => {
     expect(bodies.join()).not.toContain('Union Station');
   });
 
+  it('are not doubled when the rider restarts a trip that the storage lost', async () => {
+    const device = await startTestDevice();
+    device.storage.isWritable = false;
+    await startRide(device);
+    await device.restart();
+
+    await startRide(device);
+
+    expect(listPendingTitles(device)).toHaveLength(4);
+  });
+
   it('are cancelled when notifications are turned off', async () => {
     const device = await startTestDevice();
     await startRide(device);
@@ -128,6 +134,17 @@ describe('scheduled notifications', () => {
     await waitUntil(() => expect(getPromptTriggerTime(device)).toBeLessThan(initialTriggerTime - MINUTE_MS));
   });
 
+  it('appear when the rider answers the permission dialog after tracking has started', async () => {
+    const device = await startTestDevice({ permissionStatus: 'undetermined' });
+    runTrains(device);
+    await device.services.tracker.startTracking(TWO_LEG_TRIP);
+    expect(listPendingTitles(device)).toEqual([]);
+
+    await device.services.permissionStore.getState().requestPermission();
+
+    await waitUntil(() => expect(listPendingTitles(device)).toHaveLength(4));
+  });
+
   it('appear when the rider returns from granting the permission', async () => {
     const device = await startTestDevice({ permissionStatus: 'denied' });
     await startRide(device);
@@ -138,43 +155,6 @@ describe('scheduled notifications', () => {
     device.setForeground(true);
 
     await waitUntil(() => expect(listPendingTitles(device)).toHaveLength(4));
-  });
-});
-
-describe('a start on a slow connection', () => {
-  /** Starts tracking with a response of /predictions that arrives only on `finishStart`. */
-  async function startSlowly() {
-    const timetable = buildTestTimetable({ 'OR K04 D13': ['12:10'] });
-    const device = await startTestDevice({ permissionStatus: 'granted', stub: { timetable } });
-    await device.loadStaticData();
-    let respond: (snapshot: Snapshot<Arrival>) => void;
-    jest.spyOn(device.services.api, 'fetchArrivals').mockReturnValue(new Promise(resolve => (respond = resolve)));
-
-    jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
-    const sessionStart = device.services.tracker.startTracking(buildTrip(['OR K04 C01']));
-    await jest.advanceTimersByTimeAsync(2 * SECOND_MS);
-    jest.useRealTimers();
-
-    function finishStart(items: Arrival[]) {
-      respond({ items, responseTime: TEST_TIME, observationTime: TEST_TIME });
-      return sessionStart;
-    }
-    return { device, finishStart };
-  }
-
-  it('schedules the prompt after 2 seconds, before the server answers', async () => {
-    const { device } = await startSlowly();
-
-    expect(listPendingTitles(device)).toContain('Time to get off soon');
-  });
-
-  it('changes to the next live train when the server answers', async () => {
-    const { device, finishStart } = await startSlowly();
-
-    await finishStart([buildArrival({ trainId: 'O1', lineId: 'OR', stationId: 'K04', endStationId: 'D13' })]);
-
-    expect(device.getSession()?.trainIds).toEqual(['O1']);
-    expect(getPromptTriggerTime(device)).toBeLessThan(getTestTime(10));
   });
 });
 
@@ -231,6 +211,16 @@ it('ignores a stored session that is corrupt', async () => {
   await device.restart();
 
   expect(device.getSession()).toBeNull();
+});
+
+it('keeps an unsaved session when the stored one is loaded again', async () => {
+  const device = await startTestDevice();
+  device.storage.isWritable = false;
+  await startRide(device);
+
+  await device.services.sessionStore.getState().loadSession();
+
+  expect(device.getSession()).not.toBeNull();
 });
 
 it('closes an arrived session after 30 minutes', async () => {
