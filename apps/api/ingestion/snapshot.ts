@@ -1,12 +1,14 @@
 import {
   buildNetwork,
   buildSchedule,
+  createPlanner,
   isStale,
   MINUTE_MS,
   SECOND_MS,
   type Alert,
   type Network,
   type Outage,
+  type Planner,
   type Schedule,
   type Timetable,
 } from '@pylon/core';
@@ -30,6 +32,7 @@ interface StaticData {
   network: Network;
   timetable: Timetable;
   schedule: Schedule;
+  planner: Planner;
 }
 
 /** Everything that a request may read, as of `time`. It is immutable, so a response never mixes two polls. */
@@ -53,7 +56,9 @@ function getStaticData(gtfs: GtfsDataset, time: number, previousData: StaticData
 
   const network = buildNetwork(gtfs.stations, gtfs.lines);
   const timetable = buildTimetable(gtfs, time);
-  return { gtfsVersion: gtfs.version, serviceDate, network, timetable, schedule: buildSchedule(timetable) };
+  const schedule = buildSchedule(timetable);
+  const planner = createPlanner(network, schedule);
+  return { gtfsVersion: gtfs.version, serviceDate, network, timetable, schedule, planner };
 }
 
 function isLive({ observationTime }: Forecast, time: number): boolean {

@@ -1,10 +1,17 @@
-import { formatIsoTime, serializeArrival, serializeLiveTrain } from '@pylon/core';
+import { formatIsoTime, serializeArrival, serializeLiveTrain, type Arrival } from '@pylon/core';
 import type { Express, Response } from 'express';
 import type { Snapshot, SnapshotReader } from '../ingestion/snapshot';
 import type { Forecast } from '../predictions/forecast';
 import { listStationArrivals } from '../predictions/station-arrivals';
 import { createBodyCache, sendBody, type EncodedBody } from './body-cache';
-import { parseQuery, predictionsQuerySchema, segmentsQuerySchema, trainsQuerySchema } from './parameters';
+import { filterByPlannedRoutes } from './destination-filter';
+import {
+  parseQuery,
+  predictionsQuerySchema,
+  segmentsQuerySchema,
+  trainsQuerySchema,
+  type PredictionsQuery,
+} from './parameters';
 import { HttpError } from './problem';
 import { requireSnapshot } from './require-snapshot';
 
@@ -23,18 +30,25 @@ function requireLiveForecast({ forecast, isForecastLive }: Snapshot): Forecast {
   return forecast;
 }
 
+function listArrivals(
+  { time, forecast, staticData }: Snapshot,
+  { stationId, lineId, toId }: PredictionsQuery
+): Arrival[] {
+  const { network, schedule, planner } = staticData;
+  const arrivals = listStationArrivals({ forecast, network, schedule }, { stationId, lineId }, time);
+  return toId ? filterByPlannedRoutes(planner, arrivals, { originId: stationId, destinationId: toId }, time) : arrivals;
+}
+
 export function registerLiveRoutes(app: Express, findSnapshot: SnapshotReader): void {
   const cache = createBodyCache();
 
   app.get('/predictions', (request, response) => {
     const snapshot = requireSnapshot(findSnapshot);
-    const { time, forecast } = snapshot;
-    const { network, schedule } = snapshot.staticData;
-    const query = parseQuery(predictionsQuerySchema, request.query, network);
+    const query = parseQuery(predictionsQuerySchema, request.query, snapshot.staticData.network);
     const body = cache.getBody(snapshot, `predictions ${query.stationId} ${query.lineId} ${query.toId}`, () =>
-      listStationArrivals({ forecast, network, schedule }, query, time).map(arrival => serializeArrival(arrival, time))
+      listArrivals(snapshot, query).map(arrival => serializeArrival(arrival, snapshot.time))
     );
-    sendLiveBody(response, body, forecast.observationTime);
+    sendLiveBody(response, body, snapshot.forecast.observationTime);
   });
 
   app.get('/trains', (request, response) => {

@@ -13,8 +13,9 @@ const lineIdSchema = filterSchema.describe('Only this line, such as RD');
 export const predictionsQuerySchema = z.object({
   stationId: textSchema.describe('A station code, such as A01. Either code of a two-level station lists both levels'),
   lineId: lineIdSchema,
-  toId: filterSchema.describe('Only the trains that go on to stop at this station'),
+  toId: filterSchema.describe('Only the trains that reach this station, or a transfer station on a route to it'),
 });
+export type PredictionsQuery = z.output<typeof predictionsQuerySchema>;
 
 export const trainsQuerySchema = z.object({ lineId: lineIdSchema });
 

@@ -64,6 +64,23 @@ describe('/predictions', () => {
   test('keeps the trains of every line that reaches toId', async () => {
     expect(await getFieldValues('/predictions?stationId=C05&toId=D08', 'lineId')).toEqual(new Set(['OR', 'BL', 'SV']));
   });
+
+  test('keeps only the trains toward the transfer station when toId is on another line', async () => {
+    expect(await getFieldValues('/predictions?stationId=A03&toId=K08', 'endStationId')).toEqual(new Set(['B11']));
+  });
+
+  test.each([
+    ['B03', true],
+    ['K08', false],
+  ])('from Dupont Circle to %s has isDirect %s', async (toId, isDirect) => {
+    expect(await getFieldValues(`/predictions?stationId=A03&toId=${toId}`, 'isDirect')).toEqual(new Set([isDirect]));
+  });
+
+  test('lists a train once when it serves several routes to toId', async () => {
+    const tripIds = (await server.getJson('/predictions?stationId=A03&toId=D03')).map(row => row.scheduledTripId);
+    expect(tripIds).not.toEqual([]);
+    expect(tripIds).toEqual([...new Set(tripIds)]);
+  });
 });
 
 describe('query parameters', () => {
