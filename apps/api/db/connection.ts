@@ -4,7 +4,16 @@ import type { Logger } from 'pino';
 import { ConfigurationError, describeSystemError } from '../config/configuration-error';
 
 /** Below the app's request timeout of 8 s, so that a rider gets a 503 response when PostgreSQL does not answer. */
-export const DATABASE_TIMEOUT_MS = 5 * SECOND_MS;
+const DATABASE_TIMEOUT_MS = 5 * SECOND_MS;
+
+/**
+ * `query_timeout` only stops pg from waiting. Without `statement_timeout`, each blocked statement would keep a
+ * PostgreSQL connection after pg has replaced it.
+ */
+export const QUERY_TIMEOUTS: pg.ClientConfig = {
+  statement_timeout: DATABASE_TIMEOUT_MS - SECOND_MS,
+  query_timeout: DATABASE_TIMEOUT_MS,
+};
 
 const BASE_CONFIG: pg.ClientConfig = { application_name: 'pylon', connectionTimeoutMillis: DATABASE_TIMEOUT_MS };
 
@@ -38,7 +47,7 @@ export async function withConnection<Result>(
 }
 
 export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
-  const pool = new pg.Pool({ ...BASE_CONFIG, connectionString: databaseUrl, query_timeout: DATABASE_TIMEOUT_MS });
+  const pool = new pg.Pool({ ...BASE_CONFIG, ...QUERY_TIMEOUTS, connectionString: databaseUrl });
   pool.on('error', error => logger.warn({ err: error }, 'Idle PostgreSQL connection failed'));
   return pool;
 }

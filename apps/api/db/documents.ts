@@ -38,7 +38,7 @@ export async function readDocuments(
   return { changes, revision: Math.max(revision, ...rows.map(row => Number(row.revision))) };
 }
 
-/** Writes the fields of `state` that differ from `storedState`, and notifies the listeners if there are any. */
+/** Writes the fields of `state` that differ from `storedState`. */
 export async function writeDocuments(client: pg.Client, state: SharedState, storedState: SharedState): Promise<void> {
   const changedFormats = DOCUMENT_FORMATS.filter(({ name }) => state[name] && state[name] !== storedState[name]);
   for (const { name, version } of changedFormats) {
@@ -48,10 +48,4 @@ export async function writeDocuments(client: pg.Client, state: SharedState, stor
       [name, version, JSON.stringify(state[name])]
     );
   }
-  if (changedFormats.length > 0) await client.query('NOTIFY documents_changed');
-}
-
-export async function listenForDocuments(client: pg.Client, onChange: () => void): Promise<void> {
-  client.on('notification', onChange);
-  await client.query('LISTEN documents_changed');
 }

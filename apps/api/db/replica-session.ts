@@ -1,8 +1,8 @@
 import type { Logger } from 'pino';
 import type { SharedState } from '../ingestion/state-store';
-import { DATABASE_TIMEOUT_MS, openConnection } from './connection';
+import { openConnection, QUERY_TIMEOUTS } from './connection';
 import { DOCUMENT_FORMATS, type DocumentName } from './document-formats';
-import { listenForDocuments, readDocuments, writeDocuments } from './documents';
+import { readDocuments, writeDocuments } from './documents';
 
 /** "PYLN" in ASCII. Advisory locks are scoped to one database. */
 const POLLER_LOCK_KEY = 0x50594c4e;
@@ -27,7 +27,7 @@ export interface ReplicaSession {
   tryAcquireLock(): Promise<SharedState | undefined>;
   /** Reads the served documents that have changed since the previous call. */
   readChanges(): Promise<SharedState>;
-  /** Writes the changed fields of `state`. It also keeps the session from timing out. */
+  /** Writes the changed fields of `state`, if any, and then sends the followers a heartbeat. */
   writeState(state: SharedState): Promise<void>;
   /** Releases the lock. */
   close(): Promise<void>;
@@ -36,12 +36,12 @@ export interface ReplicaSession {
 export async function openReplicaSession(
   databaseUrl: string,
   logger: Logger,
-  onChange: () => void
+  onHeartbeat: () => void
 ): Promise<ReplicaSession> {
-  const client = await openConnection({ connectionString: databaseUrl, query_timeout: DATABASE_TIMEOUT_MS });
+  const client = await openConnection({ ...QUERY_TIMEOUTS, connectionString: databaseUrl });
   try {
     await client.query(SESSION_TIMEOUTS_SQL);
-    await listenForDocuments(client, onChange);
+    await client.query('LISTEN poller_heartbeat');
   } catch (error) {
     await client.end();
     throw error;
@@ -50,6 +50,11 @@ export async function openReplicaSession(
   let hasLock = false;
   let readRevision = 0;
   let storedState: SharedState = {};
+
+  // PostgreSQL also delivers a notification to the session that sent it.
+  client.on('notification', () => {
+    if (!hasLock) onHeartbeat();
+  });
 
   return {
     hasLock: () => hasLock,
@@ -71,9 +76,9 @@ export async function openReplicaSession(
     },
 
     async writeState(state) {
-      await client.query('SELECT 1');
       await writeDocuments(client, state, storedState);
       storedState = state;
+      await client.query('NOTIFY poller_heartbeat');
     },
 
     close: () => client.end(),

@@ -1,4 +1,5 @@
 import { SECOND_MS } from '@pylon/core';
+import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Clock } from '../clock';
 import { openReplicaSession, type ReplicaSession } from '../db/replica-session';
@@ -6,8 +7,8 @@ import { startTaskLoop } from '../task-loop';
 import type { Poller } from './poller';
 import type { StateStore } from './state-store';
 
-/** Outlasts a restart of PostgreSQL, and ends well before the last forecast becomes stale. */
-const MAX_DISCONNECTION_MS = 15 * SECOND_MS;
+/** Outlasts a failover or a restart of PostgreSQL, and ends well before the last forecast becomes stale. */
+const HEARTBEAT_TIMEOUT_MS = 15 * SECOND_MS;
 
 /**
  * After an outage of PostgreSQL, only the replica that kept polling has the current train ids.
@@ -41,7 +42,8 @@ export function startReplication(options: ReplicationOptions): Replication {
   const { databaseUrl, store, intervalMs, startPoller, clock, logger } = options;
   let session: ReplicaSession | undefined;
   let poller: Poller | undefined;
-  let disconnectionTime: number | undefined;
+  let heartbeatTime = clock();
+  let isFailing = false;
   let electionsToSkip = 0;
 
   const pollerStore: StateStore = {
@@ -65,21 +67,29 @@ export function startReplication(options: ReplicationOptions): Replication {
     }
   }
 
+  function handleHeartbeat(): void {
+    heartbeatTime = clock();
+    loop.skipDelay();
+  }
+
   async function synchronizeState(): Promise<void> {
-    session ??= await openReplicaSession(databaseUrl, logger, () => loop.skipDelay());
+    session ??= await openReplicaSession(databaseUrl, logger, handleHeartbeat);
     if (electionsToSkip > 0) electionsToSkip -= 1;
     else if (!session.hasLock()) await runElection(session);
 
     if (session.hasLock()) await session.writeState(store.getState());
     else store.updateState(await session.readChanges());
 
-    if (disconnectionTime !== undefined) logger.info('Reconnected to PostgreSQL');
-    disconnectionTime = undefined;
+    if (isFailing) logger.info('Replication through PostgreSQL resumed');
+    isFailing = false;
   }
 
   async function handleFailure(error: unknown): Promise<void> {
-    if (disconnectionTime === undefined) logger.error({ err: error }, 'Lost the connection to PostgreSQL');
-    disconnectionTime ??= clock();
+    if (!isFailing) logger.error({ err: error }, 'Replication through PostgreSQL failed');
+    isFailing = true;
+    // A full or read-only database rejects every replica's writes. If the lock were released, all would start to poll.
+    if (error instanceof pg.DatabaseError && poller && session?.hasLock()) return;
+
     electionsToSkip = poller ? 0 : SKIPPED_ELECTION_COUNT;
     await session?.close();
     session = undefined;
@@ -92,8 +102,7 @@ export function startReplication(options: ReplicationOptions): Replication {
 
   return {
     isPoller: () => poller !== undefined,
-    isReceivingUpdates: () =>
-      poller !== undefined || disconnectionTime === undefined || clock() - disconnectionTime <= MAX_DISCONNECTION_MS,
+    isReceivingUpdates: () => poller !== undefined || clock() - heartbeatTime <= HEARTBEAT_TIMEOUT_MS,
     async stop() {
       await loop.stop();
       poller?.stop();

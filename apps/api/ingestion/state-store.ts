@@ -22,6 +22,7 @@ export interface SharedState {
 }
 
 export interface StateStore {
+  /** Returns the same object until a field is updated. */
   getState: () => SharedState;
   updateState: (changes: SharedState) => void;
 }
@@ -31,7 +32,7 @@ export function createStateStore(): StateStore {
   return {
     getState: () => state,
     updateState(changes) {
-      state = { ...state, ...changes };
+      if (Object.keys(changes).length > 0) state = { ...state, ...changes };
     },
   };
 }

@@ -17,7 +17,7 @@ export function registerHealthRoutes(
   // A failure of WMATA affects every replica alike, so they all stay ready and serve the timetable.
   app.get('/health/ready', (_request, response) => {
     requireSnapshot(findSnapshot);
-    if (!isReceivingUpdates()) throw new HttpError(503, 'This replica cannot read updates from PostgreSQL');
+    if (!isReceivingUpdates()) throw new HttpError(503, 'This replica receives no updates from the poller');
     sendHealthy(response);
   });
 }

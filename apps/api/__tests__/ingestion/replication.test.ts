@@ -91,7 +91,7 @@ describe('while PostgreSQL is down', () => {
   test('the poller stays ready and serves new positions', async ({ deployment, databaseProxy }) => {
     const poller = await startReplica(deployment, databaseProxy.url);
     databaseProxy.startOutage();
-    await waitForLog(poller, 'Lost the connection to PostgreSQL');
+    await waitForLog(poller, 'Replication through PostgreSQL failed');
     deployment.advanceTime(20 * SECOND_MS);
 
     await expectNextObservation(deployment, poller);
@@ -116,7 +116,7 @@ describe('while PostgreSQL is down', () => {
     await startReplica(deployment);
     const follower = await startReplica(deployment, databaseProxy.url);
     databaseProxy.startOutage();
-    await waitForLog(follower, 'Lost the connection to PostgreSQL');
+    await waitForLog(follower, 'Replication through PostgreSQL failed');
 
     deployment.advanceTime(15 * SECOND_MS);
     expect(await follower.getStatus('/health/ready')).toBe(200);
@@ -130,11 +130,46 @@ describe('while PostgreSQL is down', () => {
     const poller = await startReplica(deployment, databaseProxy.url);
     const follower = await startReplica(deployment, databaseProxy.url);
     databaseProxy.startOutage();
-    await waitForLog(follower, 'Lost the connection to PostgreSQL');
+    await waitForLog(follower, 'Replication through PostgreSQL failed');
     databaseProxy.endOutage();
 
     await expectNextObservation(deployment, poller, follower);
   });
+});
+
+describe('while PostgreSQL rejects writes', () => {
+  async function startReplicasAndRejectWrites(deployment) {
+    const poller = await startReplica(deployment);
+    const follower = await startReplica(deployment);
+    await deployment.queryRows('ALTER TABLE documents ADD CONSTRAINT reject_writes CHECK (false) NOT VALID');
+    await expectNextObservation(deployment, poller);
+    await waitForLog(poller, 'Replication through PostgreSQL failed');
+    return { poller, follower };
+  }
+
+  test('a follower becomes unready instead of polling too', async ({ deployment }) => {
+    const { poller, follower } = await startReplicasAndRejectWrites(deployment);
+    for (let pollCount = 0; pollCount < 5; pollCount += 1) await expectNextObservation(deployment, poller);
+
+    expect(await follower.getStatus('/health/ready')).toBe(503);
+  });
+
+  test('the last positions are shared once it accepts them again', async ({ deployment }) => {
+    const { follower } = await startReplicasAndRejectWrites(deployment);
+    await deployment.queryRows('ALTER TABLE documents DROP CONSTRAINT reject_writes');
+
+    await expect.poll(() => follower.getObservationTime('/trains')).toBe(deployment.clock());
+  });
+});
+
+test('a poller reconnects after PostgreSQL terminates its session', async ({ deployment }) => {
+  const poller = await startReplica(deployment);
+  await deployment.queryRows(
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = current_database() AND application_name = 'pylon' AND pid <> pg_backend_pid()`
+  );
+
+  await waitForLog(poller, 'Replication through PostgreSQL resumed');
 });
 
 test('a poller that was cut off becomes a follower of its successor', async ({ deployment, databaseProxy }) => {
