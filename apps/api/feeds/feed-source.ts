@@ -23,10 +23,10 @@ export interface FeedSource {
 export function createOperatorFeed(source: FeedSource): OperatorFeed {
   async function fetchRows<Row>(
     feedName: FeedName,
-    parseBody: (body: Buffer) => ParsedRows<Row>
+    parseBody: (body: Buffer, fetchTime: number) => ParsedRows<Row>
   ): Promise<FeedResponse<Row>> {
     const { body, fetchTime } = await source.readResponse(feedName);
-    return { ...parseBody(body), fetchTime };
+    return { ...parseBody(body, fetchTime), fetchTime };
   }
 
   return {

@@ -1,13 +1,20 @@
 import { SECOND_MS } from '@pylon/core';
-import gtfsRealtime from 'gtfs-realtime-bindings';
+import gtfsRealtime, { type transit_realtime } from 'gtfs-realtime-bindings';
 import * as z from 'zod';
-import { findPlatformStationId, findRouteLineId, getDirection, getScheduledTripId } from '../gtfs/wmata-ids';
+import {
+  findPlatformStationId,
+  findRouteLineId,
+  getDirection,
+  getScheduledTripId,
+  NON_REVENUE_ROUTE_ID,
+} from '../gtfs/wmata-ids';
 import { parseRows, type ParsedRows } from './feed-rows';
 import type { StopTimeUpdate, TripUpdate } from './operator-feed';
 
 const { FeedMessage, TripUpdate: TripUpdateMessage } = gtfsRealtime.transit_realtime;
 
-const NON_REVENUE_ROUTE_ID = 'NR';
+/** WMATA regenerates the feed at least every 30 s, so an older message means that the feed has stopped. */
+const MAX_MESSAGE_AGE_SECONDS = 300;
 
 /** A real vehicle id is a `TrainId`. A trip with no train yet has a placeholder such as `A1553100`. */
 const TRAIN_ID_PATTERN = /^\d+$/;
@@ -54,23 +61,33 @@ const tripUpdateSchema = z
     };
   });
 
-/** Parses a GTFS-Realtime message into one update per revenue trip. */
-export function parseTripUpdates(body: Buffer): ParsedRows<TripUpdate> {
-  const { rows, droppedRowCount } = parseRows(decodeRevenueTrips(body), tripUpdateSchema);
+/** Parses a GTFS-Realtime message into one update per revenue trip. Throws if it was stale at `fetchTime`. */
+export function parseTripUpdates(body: Buffer, fetchTime: number): ParsedRows<TripUpdate> {
+  const { header, entity } = decodeMessage(body);
+  // An absent `timestamp` reads as 0.
+  const timestamp = Number(header.timestamp);
+  const ageSeconds = timestamp && Math.round(fetchTime / SECOND_MS - timestamp);
+  if (ageSeconds > MAX_MESSAGE_AGE_SECONDS) throw new Error(`Trip updates were generated ${ageSeconds} s ago`);
+
+  const { rows, droppedRowCount } = parseRows(listRevenueTrips(entity), tripUpdateSchema);
   return { rows: removeRepeatedTrips(rows), droppedRowCount };
 }
 
-/** Returns plain objects, because a decoded message reads an absent field as 0 and a time as a `Long`. */
-function decodeRevenueTrips(body: Buffer): unknown[] {
+function decodeMessage(body: Buffer): transit_realtime.FeedMessage {
   try {
-    return FeedMessage.decode(body).entity.flatMap(({ tripUpdate }) =>
-      tripUpdate && tripUpdate.trip.routeId !== NON_REVENUE_ROUTE_ID
-        ? [TripUpdateMessage.toObject(new TripUpdateMessage(tripUpdate), { longs: Number })]
-        : []
-    );
+    return FeedMessage.decode(body);
   } catch (cause) {
     throw new Error(`Trip updates response of ${body.length} bytes is not valid GTFS-Realtime`, { cause });
   }
+}
+
+/** Returns plain objects, because a decoded message reads an absent field as 0 and a time as a `Long`. */
+function listRevenueTrips(entities: transit_realtime.IFeedEntity[]): unknown[] {
+  return entities.flatMap(({ tripUpdate }) =>
+    tripUpdate && tripUpdate.trip.routeId !== NON_REVENUE_ROUTE_ID
+      ? [TripUpdateMessage.toObject(new TripUpdateMessage(tripUpdate), { longs: Number })]
+      : []
+  );
 }
 
 function buildStopTimeUpdate(update: z.output<typeof stopTimeUpdateSchema>, index: number): StopTimeUpdate {

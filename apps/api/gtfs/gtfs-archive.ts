@@ -91,6 +91,7 @@ function createRowWriter<RowSchema extends z.ZodObject>(
   rowSchema: RowSchema,
   handleRow: (row: z.output<RowSchema>) => void
 ): Writable {
+  const compiledRowSchema = z.compile(rowSchema);
   let columns: Column[] | undefined;
   let rowNumber = 0;
   return new Writable({
@@ -98,7 +99,7 @@ function createRowWriter<RowSchema extends z.ZodObject>(
     write(fields: string[], _encoding, callback): void {
       rowNumber += 1;
       try {
-        if (columns) handleRow(rowSchema.parse(selectFields(fields, columns)));
+        if (columns) handleRow(compiledRowSchema.parse(selectFields(fields, columns)));
         else columns = listColumns(fields, rowSchema);
         callback();
       } catch (error) {

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { readRows, type GtfsArchive } from './gtfs-archive';
 import type { LineIdentity } from './lines';
-import { findRouteLineId, LINE_IDS } from './wmata-ids';
+import { findRouteLineId, LINE_IDS, NON_REVENUE_ROUTE_ID } from './wmata-ids';
 
 const ROUTE_TYPE_METRO = 1;
 
@@ -27,21 +27,19 @@ export async function readLinesByRouteId(archive: GtfsArchive): Promise<LinesByR
   return new Map(rows.map(row => [row.route_id, buildLineIdentity(row)]));
 }
 
-/** Lists the lines in the order in which riders see them. */
+/** Lists the lines in the order in which riders see them: those of `LINE_IDS`, then any others. */
 export function listLineIdentities(linesByRouteId: LinesByRouteId): LineIdentity[] {
-  return [...linesByRouteId.values()]
-    .filter(line => line !== null)
-    .sort((first, second) => LINE_IDS.indexOf(first.id) - LINE_IDS.indexOf(second.id));
+  const lines = [...linesByRouteId.values()].filter(line => line !== null);
+  const orderedIds = [...LINE_IDS, ...lines.map(line => line.id)];
+  return lines.sort((first, second) => orderedIds.indexOf(first.id) - orderedIds.indexOf(second.id));
 }
 
-function buildLineIdentity({
-  route_id: routeId,
-  route_type: routeType,
-  route_color: color,
-}: RouteRow): LineIdentity | null {
-  const id = findRouteLineId(routeId);
+function buildLineIdentity(row: RouteRow): LineIdentity | null {
+  const { route_id: routeId, route_type: routeType, route_color: color } = row;
   // Replacement buses call at rail platforms too, so only `route_type` tells them apart.
-  if (!id || routeType !== ROUTE_TYPE_METRO) return null;
+  if (routeType !== ROUTE_TYPE_METRO || routeId === NON_REVENUE_ROUTE_ID) return null;
+  // A route without a known line code matches no live train, but riders still get its timetable.
+  const id = findRouteLineId(routeId) ?? routeId.toUpperCase();
   // The name comes from `route_id` because WMATA restyles the name columns between feed versions.
   const name = routeId.charAt(0).toUpperCase() + routeId.slice(1).toLowerCase();
   return { id, name, color: `#${color.toUpperCase()}` };

@@ -12,6 +12,8 @@ export const ROUTE_IDS_BY_LINE_ID: ReadonlyMap<string, string> = new Map([
 
 export const LINE_IDS: readonly string[] = [...ROUTE_IDS_BY_LINE_ID.keys()];
 
+export const NON_REVENUE_ROUTE_ID = 'NR';
+
 export function findRouteLineId(routeId: string): string | undefined {
   return LINE_IDS.find(lineId => ROUTE_IDS_BY_LINE_ID.get(lineId) === routeId.toUpperCase());
 }

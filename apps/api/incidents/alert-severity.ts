@@ -16,7 +16,7 @@ const REDUCED_SERVICE_PATTERNS = [
   /\bevery \d+/,
   /\b(offload|bypass|skip)/,
   /\bnot (stop|stopping|serve|serving)\b/,
-  // A line that is cut short: "trains operate between Ashburn and Ballston only".
+  // A line that is cut short: "trains run between Tysons and Rosslyn only".
   /\b(run|running|operate|operating) (only )?(between|btwn)\b/,
 ];
 

@@ -1,17 +1,13 @@
-import { buildNetwork, HOUR_MS, type Alert } from '@pylon/core';
+import { buildNetwork, type Alert } from '@pylon/core';
 import type { Logger } from 'pino';
 import type { Clock } from '../clock';
 import type { FeedName } from '../feeds/feed-source';
 import type { FeedResponse, OperatorFeed } from '../feeds/operator-feed';
-import type { GtfsDataset } from '../gtfs/gtfs-dataset';
-import { getServiceDate } from '../gtfs/service-day';
 import { deriveAlert } from '../incidents/derive-alert';
 import type { FeedMetrics } from '../monitoring/feed-metrics';
 import { createForecastPublisher } from './forecast-publisher';
+import { applyGtfs, type PollOutcome } from './gtfs-update';
 import type { StateStore } from './state-store';
-
-/** WMATA publishes GTFS overnight and without the previous day, whose last trips end at about 03:15. */
-const MAX_SERVICE_PAST_MIDNIGHT_MS = 4 * HOUR_MS;
 
 export interface IngestionOptions {
   feed: OperatorFeed;
@@ -21,9 +17,9 @@ export interface IngestionOptions {
   logger: Logger;
 }
 
-export interface Ingestion {
+interface Ingestion {
   /** Fetches one feed and updates the store. If it rejects, the store keeps the feed's last valid data. */
-  pollFeed: (feedName: FeedName) => Promise<void>;
+  pollFeed: (feedName: FeedName) => Promise<PollOutcome>;
   publishCalibration: () => void;
 }
 
@@ -31,16 +27,6 @@ export interface Ingestion {
 function keepFirstStart(alert: Alert, previousAlerts: Alert[] = []): Alert {
   const previousAlert = previousAlerts.find(({ id }) => id === alert.id);
   return previousAlert ? { ...alert, startsAt: previousAlert.startsAt } : alert;
-}
-
-function coversDate(gtfs: GtfsDataset, date: string): boolean {
-  return date in gtfs.serviceIdsByDate;
-}
-
-/** Finds a service day in progress at `time` that `currentGtfs` covers and `gtfs` does not. */
-function findDroppedDate(currentGtfs: GtfsDataset, gtfs: GtfsDataset, time: number): string | undefined {
-  const dates = [getServiceDate(time), getServiceDate(time - MAX_SERVICE_PAST_MIDNIGHT_MS)];
-  return dates.find(date => coversDate(currentGtfs, date) && !coversDate(gtfs, date));
 }
 
 export function createIngestion({ feed, store, metrics, clock, logger }: IngestionOptions): Ingestion {
@@ -54,23 +40,13 @@ export function createIngestion({ feed, store, metrics, clock, logger }: Ingesti
     return response;
   }
 
-  async function pollGtfs(): Promise<void> {
-    const gtfs = await feed.fetchGtfs();
-    const currentGtfs = store.getState().gtfs;
-    const droppedDate = currentGtfs && findDroppedDate(currentGtfs, gtfs, clock());
-    if (droppedDate) throw new Error(`GTFS version ${gtfs.version} is not valid on ${droppedDate}`);
-
-    if (gtfs.version !== currentGtfs?.version) {
-      store.updateState({ gtfs });
-      logger.info({ version: gtfs.version, tripCount: gtfs.trips.length }, 'Imported GTFS');
-    }
-    // An expired feed still provides stations and lines. The error makes the poller retry until there is a valid one.
-    if (!coversDate(gtfs, getServiceDate(clock()))) throw new Error(`GTFS version ${gtfs.version} is not valid today`);
-  }
-
   async function pollStandardRoutes(): Promise<void> {
-    const { rows } = checkRows('standard-routes', await feed.fetchStandardRoutes());
+    const { rows, droppedRowCount } = checkRows('standard-routes', await feed.fetchStandardRoutes());
     if (rows.length === 0) throw new Error('StandardRoutes is empty');
+    // A row is a whole track, so the stored routes locate more trains than an incomplete response.
+    if (droppedRowCount > 0 && store.getState().standardRoutes) {
+      throw new Error(`StandardRoutes has ${droppedRowCount} malformed rows`);
+    }
     store.updateState({ standardRoutes: rows });
   }
 
@@ -97,8 +73,7 @@ export function createIngestion({ feed, store, metrics, clock, logger }: Ingesti
     store.updateState({ outages: { rows, fetchTime } });
   }
 
-  const pollFunctions: Record<FeedName, () => Promise<void>> = {
-    gtfs: pollGtfs,
+  const pollFunctions: Record<Exclude<FeedName, 'gtfs'>, () => Promise<void>> = {
     'standard-routes': pollStandardRoutes,
     'trip-updates': pollTripUpdates,
     'train-positions': pollTrainPositions,
@@ -107,7 +82,11 @@ export function createIngestion({ feed, store, metrics, clock, logger }: Ingesti
   };
 
   return {
-    pollFeed: feedName => pollFunctions[feedName](),
+    async pollFeed(feedName) {
+      if (feedName === 'gtfs') return applyGtfs(await feed.fetchGtfs(), store, clock(), logger);
+      await pollFunctions[feedName]();
+      return 'applied';
+    },
     publishCalibration: forecastPublisher.publishCalibration,
   };
 }

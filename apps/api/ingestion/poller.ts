@@ -1,8 +1,12 @@
+import { MINUTE_MS } from '@pylon/core';
 import type { FeedName } from '../feeds/feed-source';
 import { startTaskLoop, type TaskLoop } from '../task-loop';
 import { createIngestion, type IngestionOptions } from './ingestion';
 import { FEED_NAMES, getRetryDelayMs, type PollSchedule } from './poll-schedule';
 import type { SharedState } from './state-store';
+
+/** A postponed GTFS feed can be imported from 04:00, and the first trains leave at 05:00. */
+const MAX_POSTPONEMENT_MS = 30 * MINUTE_MS;
 
 export interface Poller {
   /** Publishes the learned travel times, and discards the results of the requests in flight. */
@@ -35,9 +39,10 @@ export function startPoller(schedule: PollSchedule, options: IngestionOptions): 
     return startTaskLoop(async () => {
       metrics.recordRequest(feedName);
       try {
-        await ingestion.pollFeed(feedName);
+        const outcome = await ingestion.pollFeed(feedName);
         failureCount = 0;
-        return schedule[feedName].intervalMs;
+        const { intervalMs } = schedule[feedName];
+        return outcome === 'postponed' ? Math.min(intervalMs, MAX_POSTPONEMENT_MS) : intervalMs;
       } catch (error) {
         failureCount += 1;
         const retryDelayMs = getRetryDelayMs(schedule[feedName], failureCount, error);

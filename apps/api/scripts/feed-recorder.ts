@@ -56,14 +56,14 @@ export async function startFeedRecorder(options: FeedRecorderOptions): Promise<F
 /** A body for which `validateBody` throws is not saved, because it would stop a replay. */
 function startRecordingLoop(
   feedName: LiveFeedName,
-  validateBody: (body: Buffer) => unknown,
+  validateBody: (body: Buffer, fetchTime: number) => unknown,
   { source, outputDirectory, schedule, onError }: FeedRecorderOptions
 ): TaskLoop {
   let failureCount = 0;
   return startTaskLoop(async () => {
     try {
       const response = await source.readResponse(feedName);
-      validateBody(response.body);
+      validateBody(response.body, response.fetchTime);
       await writeRecordedResponse(outputDirectory, feedName, response);
       failureCount = 0;
       return schedule[feedName].intervalMs;

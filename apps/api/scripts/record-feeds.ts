@@ -5,6 +5,7 @@ import { MINUTE_MS } from '@pylon/core';
 import { parseWmataConfig } from '../config/config';
 import { createWmataSource } from '../feeds/wmata-feed';
 import { POLL_SCHEDULE } from '../ingestion/poll-schedule';
+import { printError, requireOption, runCommand } from './command-line';
 import { startFeedRecorder } from './feed-recorder';
 
 const USAGE = 'Usage: npm run record-feeds -- --output-directory DIRECTORY [--duration-minutes 60]';
@@ -15,17 +16,12 @@ function parseOptions(): { outputDirectory: string; durationMinutes: number } {
   const { values } = parseArgs({
     options: { 'output-directory': { type: 'string' }, 'duration-minutes': { type: 'string', default: '60' } },
   });
-  const outputDirectory = values['output-directory'];
+  const outputDirectory = requireOption(values, 'output-directory', USAGE);
   const durationMinutes = Number(values['duration-minutes']);
-  if (!outputDirectory) throw new Error(`--output-directory is required. ${USAGE}`);
   if (!(durationMinutes > 0 && durationMinutes <= MAX_DURATION_MINUTES)) {
     throw new Error(`--duration-minutes must be a positive number up to ${MAX_DURATION_MINUTES}. ${USAGE}`);
   }
   return { outputDirectory, durationMinutes };
-}
-
-function printError(error: unknown): void {
-  console.error(error instanceof Error ? error.message : error);
 }
 
 /** Polls on the server's schedule, which uses under half of the quota, so it can share a key with one server. */
@@ -44,9 +40,4 @@ async function recordFeeds(): Promise<void> {
   );
 }
 
-try {
-  await recordFeeds();
-} catch (error) {
-  printError(error);
-  process.exitCode = 1;
-}
+await runCommand(recordFeeds);

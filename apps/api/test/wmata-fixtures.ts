@@ -94,8 +94,8 @@ export function encodeJson(value: unknown) {
 }
 
 /** `tripUpdates` are GTFS-Realtime `TripUpdate` messages as plain objects, with enum values by name. */
-export function encodeTripUpdates(tripUpdates: object[]) {
+export function encodeTripUpdates(tripUpdates: object[], timestamp?: number) {
   const entity = tripUpdates.map((tripUpdate, index) => ({ id: String(index), tripUpdate }));
-  const message = FeedMessage.fromObject({ header: { gtfsRealtimeVersion: '2.0' }, entity });
+  const message = FeedMessage.fromObject({ header: { gtfsRealtimeVersion: '2.0', timestamp }, entity });
   return Buffer.from(FeedMessage.encode(message).finish());
 }

@@ -5,8 +5,10 @@ import { encodeTripUpdates } from '../../test/wmata-fixtures';
 
 const TRIP = { tripId: '1000_7', routeId: 'RED', directionId: 0, startTime: '08:00:00' };
 
+const FETCH_TIME = Date.parse('2026-10-23T12:00:00Z');
+
 const parseUpdates = (...updates) =>
-  parseTripUpdates(encodeTripUpdates(updates.map(update => ({ trip: TRIP, ...update }))));
+  parseTripUpdates(encodeTripUpdates(updates.map(update => ({ trip: TRIP, ...update }))), FETCH_TIME);
 const parseUpdate = update => parseUpdates(update).rows[0];
 const parseStops = (...stopTimeUpdate) => parseUpdate({ stopTimeUpdate }).stopTimeUpdates;
 
@@ -24,6 +26,13 @@ describe('parseTripUpdates', () => {
     });
   });
 
+  test('rejects a message that was generated over 5 min ago', () => {
+    const parseMessage = ageSeconds =>
+      parseTripUpdates(encodeTripUpdates([], FETCH_TIME / 1000 - ageSeconds), FETCH_TIME);
+    expect(parseMessage(300).rows).toEqual([]);
+    expect(() => parseMessage(301)).toThrow('generated 301 s ago');
+  });
+
   test('reads an absent direction_id as unknown, not as 0', () => {
     expect(parseUpdate({ trip: { ...TRIP, directionId: undefined } }).direction).toBeNull();
   });
@@ -39,7 +48,7 @@ describe('parseTripUpdates', () => {
   test('reads a DELETED trip as cancelled', () => {
     const entity = [{ id: '0', tripUpdate: { trip: { ...TRIP, scheduleRelationship: 7 } } }];
     const writer = gtfsRealtime.transit_realtime.FeedMessage.encode({ header: { gtfsRealtimeVersion: '2.0' }, entity });
-    expect(parseTripUpdates(Buffer.from(writer.finish())).rows).toMatchObject([{ isCancelled: true }]);
+    expect(parseTripUpdates(Buffer.from(writer.finish()), FETCH_TIME).rows).toMatchObject([{ isCancelled: true }]);
   });
 
   test.each(['ADDED', 'DUPLICATED'])('keeps a trip that is %s apart from its timetable trip', scheduleRelationship => {

@@ -84,7 +84,7 @@ describe('the trip updates parser', () => {
     ]);
     const property = fc.property(fc.nat(body.length - 1), fc.nat(255), (index, byte) => {
       try {
-        parseTripUpdates(Buffer.from(body.with(index, byte)));
+        parseTripUpdates(Buffer.from(body.with(index, byte)), 0);
       } catch (error) {
         expect(error.message).toContain('is not valid GTFS-Realtime');
       }

@@ -27,7 +27,8 @@ describe.skipIf(!hasWmataData)("WMATA's real responses", () => {
     const directory = getWmataDataPath('recordings/2026-10-23-afternoon');
     const fetchTimes = await listFetchTimes(directory, 'trip-updates');
     const { rows, droppedRowCount } = parseTripUpdates(
-      await readRecordedBody(directory, 'trip-updates', fetchTimes.at(-1))
+      await readRecordedBody(directory, 'trip-updates', fetchTimes.at(-1)),
+      fetchTimes.at(-1)
     );
     expect(rows).not.toEqual([]);
     expect(droppedRowCount).toBe(0);

@@ -72,6 +72,16 @@ describe('parseGtfs', () => {
     expect(trips.map(trip => trip.tripId)).toEqual(['1000_1']);
   });
 
+  test.each([
+    ['an unknown rail route as the last line', 'Pink', ['RD', 'PINK']],
+    ['no line for the non-revenue route', 'NR', ['RD']],
+  ])('imports %s', async (_, routeId, expectedLineIds) => {
+    const trips = [routeId, 'RD'].map(lineId => ({ lineId, stationIds: ['A03', 'A02'] }));
+    const routes = `route_id,route_type\n${routeId},1\nRED,1`;
+    const gtfs = await importGtfsTables({ ...buildGtfsTables({ trips }), 'routes.txt': routes });
+    expect(gtfs.lines.map(line => line.id)).toEqual(expectedLineIds);
+  });
+
   test('changes the version when a table changes', async () => {
     const changedGtfs = await importGtfsTables({ ...TABLES, 'feed_info.txt': undefined });
     expect(changedGtfs.version).not.toBe((await importGtfsTables(TABLES)).version);

@@ -40,7 +40,7 @@ describe('the severity of an alert', () => {
     'Expect delays to Glenmont while crews inspect a switch.',
     'Trains are single-tracking past Dupont Circle.',
     'Trains run every 20 minutes until closing.',
-    'Trains are operating between Ashburn and Ballston only after an earlier signal fault.',
+    'Trains are running between Tysons and Rosslyn only after an earlier signal fault.',
     'Every other train will offload at Woodley Park.',
     'Trains will not stop at Smithsonian.',
     'Service has been restored at Takoma, with residual delays.',
@@ -60,7 +60,7 @@ describe('the severity of an alert', () => {
 
   test.each([
     'Trains have resumed running between Huntington and Mt. Vernon Sq.',
-    'Trains are no longer single tracking.',
+    'Green Line service is no longer single tracking.',
     'Service is no longer suspended.',
     'Trains are now running between Vienna and New Carrollton after an earlier power fault.',
   ])('is info for the recovery "%s", even if the incident type is Delay', text => {

@@ -4,7 +4,13 @@ import { FEED_NAMES } from '../../ingestion/poll-schedule';
 import { createDeployment, START_TIME } from '../../test/deployment';
 import { buildGtfsTables, buildGtfsZip } from '../../test/gtfs-fixture';
 import { advanceTrains, test } from '../../test/server-fixtures';
-import { buildIncidentRow, encodeJson, encodeTripUpdates, listTrainPositionRows } from '../../test/wmata-fixtures';
+import {
+  buildIncidentRow,
+  encodeJson,
+  encodeTripUpdates,
+  listStandardRouteRows,
+  listTrainPositionRows,
+} from '../../test/wmata-fixtures';
 
 const PREDICTIONS_PATH = '/predictions?stationId=A01';
 const BAD_GATEWAY = { status: 502, headers: { 'Content-Type': 'text/html' }, body: '<h1>Bad Gateway</h1>' };
@@ -155,6 +161,35 @@ describe('static data', async () => {
     expect(await getFirstDate()).toBe('2026-10-22');
     deployment.setTime(Date.parse('2026-10-23T04:00:00-04:00'));
     await expect.poll(getFirstDate).toBe('2026-10-23');
+  });
+
+  test('a GTFS zip that begins tomorrow is not a failed poll', async ({ deployment }) => {
+    const server = await deployment.startLiveReplica({ repeatedFeeds: ['gtfs'] });
+    deployment.wmata.setResponse('gtfs', { body: await buildGtfsZip(buildGtfsTables({ startDate: '2026-10-23' })) });
+
+    await waitForPoll(deployment, 'gtfs');
+    expect(findPollError(server, 'gtfs')).toBeUndefined();
+  });
+
+  test('an unknown rail route_id is logged as an error', async ({ deployment }) => {
+    const tables = buildGtfsTables({ trips: [{ lineId: 'PINK', stationIds: ['A03', 'A02'] }] });
+    const body = await buildGtfsZip({ ...tables, 'routes.txt': 'route_id,route_type\nPINK,1' });
+    deployment.wmata.setResponse('gtfs', { body });
+    const server = await deployment.startReplica();
+
+    const expectedEntry = expect.objectContaining({ level: 'error', routeId: 'PINK' });
+    await expect.poll(server.listLogEntries).toContainEqual(expectedEntry);
+  });
+
+  test('StandardRoutes with a malformed track does not replace the stored routes', async ({ deployment }) => {
+    const server = await deployment.startLiveReplica({ repeatedFeeds: ['standard-routes', 'train-positions'] });
+    const rows = listStandardRouteRows().map(row => (row.LineCode === 'RD' ? { ...row, TrackNum: null } : row));
+    deployment.wmata.setResponse('standard-routes', { body: encodeJson({ StandardRoutes: rows }) });
+    await waitForPoll(deployment, 'standard-routes');
+    advanceTrains(deployment, 5 * MINUTE_MS);
+    await waitForPoll(deployment, 'train-positions');
+
+    expect(await server.getJson('/trains?lineId=RD')).toHaveLength(1);
   });
 
   test('with only an expired GTFS zip, live trains are served and no scheduled ones', async ({ deployment }) => {
