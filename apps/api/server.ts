@@ -59,7 +59,8 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     clock,
     logger,
   });
-  registerStateMetrics(metricsRegistry, { store, isPoller: replication.isPoller, clock });
+  const findSnapshot = createSnapshotReader(store, clock);
+  registerStateMetrics(metricsRegistry, { store, findSnapshot, isPoller: replication.isPoller, clock });
   collectDefaultMetrics({ register: metricsRegistry });
 
   const pool = createPool(config.databaseUrl, logger);
@@ -68,7 +69,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 
   const app = createApp({
     config,
-    findSnapshot: createSnapshotReader(store, clock),
+    findSnapshot,
     isReceivingUpdates: replication.isReceivingUpdates,
     devices,
     metricsRegistry,

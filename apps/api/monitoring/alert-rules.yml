@@ -14,8 +14,11 @@ groups:
         labels: { severity: critical }
         annotations: { summary: '{{ $value }} replicas poll WMATA; check their connections to PostgreSQL' }
 
+      # Silent overnight and around the first and last trains, when an empty feed is no emergency.
       - alert: PylonPositionsStale
-        expr: pylon_feed_age_seconds{feed="train-positions"} > 60
+        expr: >-
+          pylon_feed_age_seconds{feed="train-positions"} > 60 unless on (instance)
+          (sum by (instance) (pylon_scheduled_trains) < 10 and on (instance) pylon_timetable_remaining_days > 0)
         for: 2m
         labels: { severity: critical }
         annotations: { summary: '{{ $labels.instance }} serves scheduled trains only' }
@@ -56,11 +59,12 @@ groups:
         labels: { severity: warning }
         annotations: { summary: 'The GTFS feed covers only {{ $value }} more days' }
 
+      # Also fires for a GTFS route whose line code the server does not know.
       - alert: PylonLineWithoutTrains
-        expr: max by (line) (pylon_trains) == 0 and on () sum(max by (line) (pylon_trains)) > 50
+        expr: max by (line) (pylon_trains) == 0 and max by (line) (pylon_scheduled_trains) >= 3
         for: 15m
         labels: { severity: warning }
-        annotations: { summary: 'No {{ $labels.line }} train is tracked while the other lines run' }
+        annotations: { summary: 'No {{ $labels.line }} train is tracked although the timetable has several' }
 
       - alert: PylonPredictionErrorHigh
         expr: >-

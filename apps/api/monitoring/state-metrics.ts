@@ -1,17 +1,25 @@
-import { SECOND_MS } from '@pylon/core';
+import { getElement, SECOND_MS, type ScheduleTripGroup } from '@pylon/core';
 import { Gauge, type Registry } from 'prom-client';
 import type { Clock } from '../clock';
 import { getServiceDate } from '../gtfs/service-day';
+import type { SnapshotReader } from '../ingestion/snapshot';
 import type { StateStore } from '../ingestion/state-store';
 
 interface StateSources {
   store: StateStore;
+  findSnapshot: SnapshotReader;
   isPoller: () => boolean;
   clock: Clock;
 }
 
+/** Counts the trips that are in progress `seconds` after the start of their service day. */
+function countRunningTrips({ startSeconds, pattern }: ScheduleTripGroup, seconds: number): number {
+  const durationSeconds = getElement(pattern.arrivalOffsets, -1);
+  return startSeconds.filter(start => start <= seconds && seconds < start + durationSeconds).length;
+}
+
 /** Registers the gauges that describe this replica's data. They are computed at each scrape. */
-export function registerStateMetrics(registry: Registry, { store, isPoller, clock }: StateSources): void {
+export function registerStateMetrics(registry: Registry, { store, findSnapshot, isPoller, clock }: StateSources): void {
   const registers = [registry];
   const getAgeSeconds = (time?: number | null): number => (time ? (clock() - time) / SECOND_MS : Infinity);
 
@@ -45,6 +53,19 @@ export function registerStateMetrics(registry: Registry, { store, isPoller, cloc
       this.reset();
       for (const line of gtfs?.lines ?? []) this.set({ line: line.id }, 0);
       for (const train of forecast?.trains ?? []) this.inc({ line: train.lineId });
+    },
+  });
+  new Gauge({
+    name: 'pylon_scheduled_trains',
+    help: 'Timetable trips in progress',
+    labelNames: ['line'],
+    registers,
+    collect() {
+      this.reset();
+      for (const { startTime, tripGroups } of findSnapshot()?.staticData.schedule.days ?? []) {
+        const seconds = (clock() - startTime) / SECOND_MS;
+        for (const group of tripGroups) this.inc({ line: group.pattern.lineId }, countRunningTrips(group, seconds));
+      }
     },
   });
   new Gauge({

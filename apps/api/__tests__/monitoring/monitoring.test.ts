@@ -58,6 +58,7 @@ describe('metrics', () => {
     ['pylon_feed_age_seconds{feed="train-positions"}', 7],
     ['pylon_quota_requests_total{feed="gtfs"}', 1],
     ['pylon_trains{line="RD"}', 1],
+    ['pylon_scheduled_trains{line="RD"}', 2],
     ['pylon_timetable_remaining_days', 10],
     ['pylon_http_request_duration_seconds_count{route="/predictions",status="200"}', 1],
   ])('%s is %i', async (series, expectedValue) => {
