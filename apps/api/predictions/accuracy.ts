@@ -3,7 +3,7 @@ import type { Forecast } from './forecast';
 import type { Passage } from './passages';
 import type { PredictionContext } from './prediction-context';
 
-/** The first four are those of the ETA Accuracy Benchmark. A horizon is the actual arrival minus the time of sampling. */
+/** The first four are the ETA Accuracy Benchmark's. A horizon is the actual arrival minus the time of sampling. */
 export const HORIZON_BUCKETS = [
   { label: '0-3 min', endSeconds: 180, earlyToleranceSeconds: 30, lateToleranceSeconds: 90 },
   { label: '3-6 min', endSeconds: 360, earlyToleranceSeconds: 60, lateToleranceSeconds: 150 },
@@ -15,7 +15,7 @@ export type HorizonBucket = (typeof HORIZON_BUCKETS)[number];
 
 const SAMPLE_INTERVAL_MS = 3 * MINUTE_MS;
 
-export type Predictor = 'pylon' | 'operator';
+type Predictor = 'pylon' | 'operator';
 
 /** One earlier prediction, compared with the arrival that was then observed. */
 export interface AccuracySample {

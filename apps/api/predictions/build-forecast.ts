@@ -1,5 +1,4 @@
 import { getElement, SECOND_MS, type LiveTrain, type StopTime } from '@pylon/core';
-import type { TripUpdate } from '../feeds/operator-feed';
 import type { TrackedTrain, TrackingState } from '../tracking/tracking-state';
 import { hasFinishedRun, isInService } from '../tracking/train-status';
 import type { Forecast, PendingRun } from './forecast';

@@ -1,17 +1,14 @@
-import { getElement, MINUTE_MS, SECOND_MS } from '@pylon/core';
-import { findNextSegment, reverseDirection, type TrackSegment } from '../tracking/track-layout';
+import { getElement, MINUTE_MS, SECOND_MS, type Direction } from '@pylon/core';
+import { findNextSegment, getPlatformId, reverseDirection, type TrackSegment } from '../tracking/track-layout';
 import type { TrackedTrain } from '../tracking/tracking-state';
 import type { Departure } from './assign-departures';
 import type { PlannedTrip } from './planned-trips';
 import { getFirstPlatformId, type PredictionContext } from './prediction-context';
-import { clampValue, getSmoothMaximum } from './statistics';
+import { clampValue, getMedian, getSmoothMaximum } from './statistics';
 
-/** The shortest times from arrival to departure. Before the end of the track, a train reverses in a pocket track. */
+/** The shortest times from arrival to departure. At a mid-line station, a train reverses in a pocket track. */
 const PLATFORM_TURN_BACK_MS = 70 * SECOND_MS;
 const POCKET_TURN_BACK_MS = 400 * SECOND_MS;
-
-/** The shortest time from entering a pocket track to departing the platform. */
-const POCKET_EXIT_MS = 330 * SECOND_MS;
 
 /** A train reports its new direction at least this long before it departs. */
 const MIN_NOTICE_MS = 40 * SECOND_MS;
@@ -23,28 +20,30 @@ const EVEN_SPACING_WEIGHT = 0.3;
 const MAX_UNEVENNESS_MS = 3 * MINUTE_MS;
 
 /** Returns the earliest departure of `train` after it reaches its end station at `arrivalTime`. */
-export function getInboundReadyTime(
-  { layout, currentTime }: PredictionContext,
-  train: TrackedTrain,
-  arrivalTime: number
-): number {
-  const isShortTurn = findNextSegment(layout.graphs[train.direction], getElement(train.stationIds, -1)) !== undefined;
-  return Math.max(
-    arrivalTime + (isShortTurn ? POCKET_TURN_BACK_MS : PLATFORM_TURN_BACK_MS),
-    currentTime + MIN_NOTICE_MS
-  );
+export function getInboundReadyTime(context: PredictionContext, train: TrackedTrain, arrivalTime: number): number {
+  const turnBackMs = getTurnBackMs(context, getElement(train.stationIds, -1), reverseDirection(train.direction));
+  return Math.max(arrivalTime + turnBackMs, context.currentTime + MIN_NOTICE_MS);
 }
 
 /** Returns the earliest departure of a train that has begun its run, at the platform or in a pocket track. */
-export function getOutboundReadyTime({ layout, currentTime }: PredictionContext, train: TrackedTrain): number {
-  const { originStationId, direction, runStartTime } = train;
-  const isShortTurn =
-    originStationId !== null &&
-    findNextSegment(layout.graphs[reverseDirection(direction)], originStationId) !== undefined;
-  return Math.max(runStartTime + (isShortTurn ? POCKET_EXIT_MS : 0), currentTime);
+export function getOutboundReadyTime(context: PredictionContext, train: TrackedTrain): number {
+  const turnBackMs = getTurnBackMs(context, getElement(train.stationIds, 0), train.direction);
+  return Math.max((train.layoverStartTime ?? -Infinity) + turnBackMs, context.currentTime);
 }
 
-/** Estimates a departure onto `segment` as the later of the trip's usual time and the time at which its train is ready. */
+/** Track work makes terminals of stations with no pocket track, which a short layover in the timetable reveals. */
+function getTurnBackMs(context: PredictionContext, stationId: string, outboundDirection: Direction): number {
+  const isEndOfTrack = !findNextSegment(context.layout, stationId, reverseDirection(outboundDirection));
+  if (isEndOfTrack) return PLATFORM_TURN_BACK_MS;
+
+  const trips = context.tripsByFirstPlatformId.get(getPlatformId(stationId, outboundDirection)) ?? [];
+  const layoversMs = trips.flatMap(trip =>
+    trip.inboundArrivalTime === null ? [] : trip.startTime - trip.inboundArrivalTime
+  );
+  return Math.min(POCKET_TURN_BACK_MS, getMedian([POCKET_TURN_BACK_MS, ...layoversMs]));
+}
+
+/** Estimates a departure onto `segment` as the later of the trip's usual time and its train's ready time. */
 export function estimateDepartureTime(
   context: PredictionContext,
   { trip, availableTrain }: Departure,

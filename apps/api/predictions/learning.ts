@@ -58,7 +58,7 @@ function hasStandingDelay(
   );
 }
 
-/** Works back from a train's arrival at the second station of its trip. Undefined if it was not ready to leave on time. */
+/** Works back from the arrival at a trip's second station. Undefined if the train was not ready to leave on time. */
 function findDepartureDelaySeconds(
   { tripsById, travelTimes }: PredictionContext,
   train: TrackedTrain,

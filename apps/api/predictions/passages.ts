@@ -1,4 +1,4 @@
-import { getElement, SECOND_MS } from '@pylon/core';
+import { SECOND_MS } from '@pylon/core';
 import { findRangesBetween, type CircuitRange } from '../tracking/movement';
 import type { TrackSegment } from '../tracking/track-layout';
 import { MAX_SIGHTING_GAP_MS } from '../tracking/track-trains';
@@ -28,31 +28,26 @@ export interface Movement {
 
 /** Times the stations that a train reached between two polls, by sharing the elapsed time among the circuits. */
 export function measureMovement(
-  { layout, travelTimes }: PredictionContext,
+  context: PredictionContext,
   previous: TrackedTrain | undefined,
   train: TrackedTrain
 ): Movement {
+  const { layout, travelTimes } = context;
   const ranges = (previous && findRangesBetween(layout, previous, train)) ?? [];
   if (!previous || ranges.length === 0) return { train, ranges, seconds: null, passages: [] };
 
   const typicalSeconds = getSum(ranges.map(range => travelTimes.getRangeSeconds(range)));
-  const elapsedSeconds = Math.max(0, train.circuitEntryTime - previous.circuitEntryTime) / SECOND_MS;
+  const elapsedSeconds = (train.circuitEntryTime - previous.circuitEntryTime) / SECOND_MS;
   const isAfterOutage = train.observationTime - previous.observationTime > MAX_SIGHTING_GAP_MS;
   const seconds = isAfterOutage || isAtFirstStation(previous) || !isInService(train) ? null : elapsedSeconds;
   const scale = (seconds ?? Math.min(typicalSeconds, elapsedSeconds)) / typicalSeconds;
 
-  let time = train.circuitEntryTime - scale * typicalSeconds * SECOND_MS;
   let { stationArrivalTime, previousStationId } = previous;
-  if (isAtFirstStation(previous)) {
-    // A typical dwell takes the place of the layover.
-    const stationRange = { segment: getElement(ranges, 0).segment, startIndex: 0, endIndex: previous.circuitIndex };
-    stationArrivalTime =
-      train.circuitEntryTime - (typicalSeconds + travelTimes.getRangeSeconds(stationRange)) * SECOND_MS;
-  } else if (isAfterOutage) {
-    stationArrivalTime = null;
-  }
+  if (isAfterOutage) stationArrivalTime = null;
+  else if (isAtFirstStation(previous)) stationArrivalTime = estimateFirstArrivalTime(context, previous, train);
 
   const passages: Passage[] = [];
+  let time = train.circuitEntryTime - scale * typicalSeconds * SECOND_MS;
   for (const range of ranges.filter(({ segment, endIndex }) => endIndex === segment.circuitIds.length)) {
     time = Math.round(time + scale * travelTimes.getRangeSeconds(range) * SECOND_MS);
     const segmentSeconds = getTraversalSeconds(train, stationArrivalTime, time);
@@ -61,6 +56,16 @@ export function measureMovement(
     previousStationId = range.segment.fromStationId;
   }
   return { train: { ...train, stationArrivalTime, previousStationId }, ranges, seconds, passages };
+}
+
+/** Works back from `train` to the platform of `start`, with a typical dwell in place of the layover. */
+function estimateFirstArrivalTime(
+  { layout, travelTimes }: PredictionContext,
+  start: TrackedTrain,
+  train: TrackedTrain
+): number {
+  const ranges = findRangesBetween(layout, { ...start, circuitIndex: 0 }, train) ?? [];
+  return train.circuitEntryTime - getSum(ranges.map(range => travelTimes.getRangeSeconds(range))) * SECOND_MS;
 }
 
 function getTraversalSeconds(train: TrackedTrain, startTime: number | null, endTime: number): number | null {

@@ -29,7 +29,7 @@ export interface PredictionEngineOptions {
   learningRates?: LearningRates;
 }
 
-export interface PositionsResult {
+interface PositionsResult {
   /** False for a response that is empty or unchanged while trains should be running. */
   isObservation: boolean;
   /** One sample for each earlier prediction of the arrivals that this response revealed. */
@@ -75,8 +75,9 @@ export function createPredictionEngine(options: PredictionEngineOptions): Predic
     applyTrainPositions(response) {
       const context = buildContext(response.fetchTime);
       const reportsHash = createHash('sha256').update(JSON.stringify(response.rows)).digest('base64');
-      const hasNews = response.rows.length > 0 && reportsHash !== state.reportsHash;
-      if (!hasNews && isServiceRunning(context, response.rows)) return { isObservation: false, accuracySamples: [] };
+      const hasNewReports = response.rows.length > 0 && reportsHash !== state.reportsHash;
+      if (!hasNewReports && isServiceRunning(context, response.rows))
+        return { isObservation: false, accuracySamples: [] };
 
       const history = state.traversalsBySegmentId;
       const previousTrainsById = new Map(state.trains.map(train => [train.trainId, train]));

@@ -49,7 +49,7 @@ function readSegment(
   segment: TrackSegment,
   trains: TrackedTrain[]
 ): Reading {
-  const { travelTimes, currentTime } = context;
+  const { travelTimes } = context;
   const typicalSeconds = Math.max(1, Math.round(travelTimes.getSegmentSeconds(segment)));
   const heldTrainSeconds = trains
     .map(train => getMinimumTraversalSeconds(travelTimes, train, segment))

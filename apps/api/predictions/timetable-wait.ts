@@ -6,7 +6,7 @@ import { DEFAULT_PLATFORM_SECONDS } from './travel-times';
 const MIN_TIMED_STOP_SECONDS = 120;
 
 /** The share of its lead that an early train gives up at an ordinary stop. */
-const LEAD_FRACTION_PER_STOP = 0.035;
+const LEAD_FRACTION_PER_STOP = 0.025;
 
 /** Returns how much longer than usual a train that is ahead of its `trip` stays at an intermediate station. */
 export function getTimetableWaitMs(trip: PlannedTrip, stationId: string, arrivalTime: number): number {

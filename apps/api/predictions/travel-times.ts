@@ -10,7 +10,7 @@ const MIN_CIRCUIT_SECONDS = 0.1;
 
 /** A larger error counts as this much, so that the times settle near the median and an incident barely moves them. */
 const MAX_ERROR_SECONDS = 10;
-const MAX_DEPARTURE_ERROR_SECONDS = 30;
+const MAX_DEPARTURE_ERROR_SECONDS = 45;
 
 /** The typical time that a train spends on each circuit. A platform circuit's time includes the dwell. */
 export interface TravelTimes {
@@ -80,10 +80,7 @@ export function createTravelTimes(layout: TrackLayout, lines: Line[], calibratio
 
     exportCalibration: () => ({
       circuitSeconds: Object.fromEntries(
-        [...layout.segmentsById.values()].map(segment => [
-          getCalibrationKey(segment),
-          listCircuitSeconds(segment).map(roundToTenth),
-        ])
+        layout.segments.map(segment => [getCalibrationKey(segment), listCircuitSeconds(segment).map(roundToTenth)])
       ),
       departureDelaySeconds: { ...departureDelaySeconds },
     }),

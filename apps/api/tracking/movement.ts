@@ -1,5 +1,5 @@
 import { getElement } from '@pylon/core';
-import { findPath, getSegmentId, type TrackLayout, type TrackSegment } from './track-layout';
+import { findPath, type TrackLayout, type TrackSegment } from './track-layout';
 import type { TrackedTrain } from './tracking-state';
 
 type Position = Pick<TrackedTrain, 'direction' | 'stationIds' | 'circuitIndex'>;
@@ -13,10 +13,10 @@ export interface CircuitRange {
 
 export function listPathSegments(layout: TrackLayout, stationIds: string[]): TrackSegment[] {
   return stationIds
-    .slice(1)
-    .flatMap(
-      (toStationId, index) => layout.segmentsById.get(getSegmentId(getElement(stationIds, index), toStationId)) ?? []
-    );
+    .map((stationId, index) =>
+      layout.segmentsByFromStationId.get(stationId)?.find(segment => segment.toStationId === stationIds[index + 1])
+    )
+    .filter(segment => segment !== undefined);
 }
 
 /** Finds the circuits that a train clears between two positions. Undefined unless `end` is at or ahead of `start`. */

@@ -39,7 +39,8 @@ interface TrackGraph {
 
 export interface TrackLayout {
   graphs: Record<Direction, TrackGraph>;
-  segmentsById: Map<string, TrackSegment>;
+  segments: TrackSegment[];
+  segmentsByFromStationId: Map<string, TrackSegment[]>;
   /** In topological order: a platform comes after every platform that leads to it. */
   segmentsByEndPlatformId: Map<string, TrackSegment[]>;
 }
@@ -58,8 +59,12 @@ export function reverseDirection(direction: Direction): Direction {
 }
 
 /** Finds a segment that leaves a station. There is none at the end of the track. */
-export function findNextSegment(graph: TrackGraph, stationId: string): TrackSegment | undefined {
-  return graph.segments.find(segment => segment.fromStationId === stationId);
+export function findNextSegment(
+  layout: TrackLayout,
+  stationId: string,
+  direction: Direction
+): TrackSegment | undefined {
+  return layout.segmentsByFromStationId.get(stationId)?.find(segment => segment.direction === direction);
 }
 
 /** Finds the stations from `fromStationId` to `toStationId`, both included. */
@@ -79,7 +84,8 @@ export function buildTrackLayout(routes: StandardRoute[]): TrackLayout {
   );
   return {
     graphs,
-    segmentsById: new Map(segments.map(segment => [segment.id, segment])),
+    segments,
+    segmentsByFromStationId: groupBy(segments, segment => segment.fromStationId),
     segmentsByEndPlatformId: groupBy(segments, segment => getPlatformId(segment.toStationId, segment.direction)),
   };
 }

@@ -32,12 +32,21 @@ export function trackTrains(
     newSightings.delete(sighting);
     return updateTrain(context, train, sighting) ?? [];
   });
-  const newTrains = [...newSightings].flatMap(sighting => startRun(context, sighting) ?? []);
+  const newTrains = [...newSightings].flatMap(sighting => {
+    const train = startRun(context, sighting);
+    return train && !isSpurious(train, sighting) ? train : [];
+  });
   return [...trains, ...removeDuplicates(context, trains, newTrains)];
 }
 
 function isBrieflyMissing(train: TrackedTrain, time: number): boolean {
   return !hasFinishedRun(train) && time - train.observationTime <= MAX_SIGHTING_GAP_MS;
+}
+
+/** A new train on the opposite track that heads away from its destination has the wrong direction, if it exists. */
+function isSpurious(train: TrackedTrain, { destinationStationId }: Sighting): boolean {
+  const isHeadingAway = destinationStationId !== null && !train.stationIds.includes(destinationStationId, 1);
+  return train.isOnOppositeTrack && train.circuitIndex > 0 && isHeadingAway;
 }
 
 /** Finds `train` under a new `TrainId`. Its number alone is not enough, since distinct trains share numbers. */

@@ -16,6 +16,8 @@ const trackedTrainSchema = z.object({
   scheduledTripId: z.string().nullable(),
   /** The station at which the train turned back to begin this run, or null if that was not observed. */
   originStationId: z.string().nullable(),
+  /** When the train finished its previous run, or null if that was not observed. */
+  layoverStartTime: z.number().nullable(),
   runStartTime: z.number(),
   /** The station before `stationIds[0]`, or null until the train has reached a second station. */
   previousStationId: z.string().nullable(),

@@ -9,6 +9,8 @@ import { hasFinishedRun, isInService } from './train-status';
 /** A report that contradicts the train's history is believed once it has lasted this long. */
 const DEBOUNCE_MS = 90 * SECOND_MS;
 
+const MIN_TURN_BACK_MS = 45 * SECOND_MS;
+
 /** A train covers several circuits, and a standing one is reported on any of them. */
 const MAX_BACKWARD_CIRCUIT_COUNT = 2;
 
@@ -40,6 +42,7 @@ export function startRun(context: TrackingContext, sighting: Sighting): TrackedT
     inServiceTime: time,
     scheduledTripId: null,
     originStationId: null,
+    layoverStartTime: null,
     runStartTime: time,
     previousStationId: null,
     stationArrivalTime: null,
@@ -60,7 +63,7 @@ export function updateTrain(
   if (isLeavingPocketTrack(train, location)) return updateIdentity(train, sighting);
 
   const isPlausible = isPlausibleMove(context, train, location, sighting.time);
-  if (sighting.direction !== train.direction && (!isPlausible || train.stationIds.length <= 2)) {
+  if (sighting.direction !== train.direction && (!isPlausible || confirmsTurnBack(train, report))) {
     return turnBack(context, train, sighting);
   }
   if (isPlausible) return moveTrain(context, updateIdentity(train, sighting), location, sighting);
@@ -79,6 +82,12 @@ export function isPlausibleMove(
   return circuitCount >= -MAX_BACKWARD_CIRCUIT_COUNT && circuitCount <= maxCircuitCount;
 }
 
+/** A new direction needs a second sign, because it also flips whenever a train is reported one circuit back. */
+function confirmsTurnBack(train: TrackedTrain, { destinationStationId, time }: Sighting): boolean {
+  const hasNewDestination = destinationStationId !== null && destinationStationId !== train.stationIds.at(-1);
+  return hasNewDestination || (hasFinishedRun(train) && time - train.circuitEntryTime >= MIN_TURN_BACK_MS);
+}
+
 /** After a turn-back, the feed shows the previous run's destination for up to several stations. */
 function omitDestination(sighting: Sighting, staleStationId: string | null): Sighting {
   return sighting.destinationStationId === staleStationId ? { ...sighting, destinationStationId: null } : sighting;
@@ -89,10 +98,10 @@ function enterPocketTrack(context: TrackingContext, train: TrackedTrain, sightin
   const { layout, firstPlatformIds } = context;
   const stationId = getElement(train.stationIds, 0);
   const direction = reverseDirection(train.direction);
-  const isShortTurn = hasFinishedRun(train) && findNextSegment(layout.graphs[train.direction], stationId) !== undefined;
+  const isShortTurn = hasFinishedRun(train) && findNextSegment(layout, stationId, train.direction) !== undefined;
   if (!isShortTurn || !firstPlatformIds.has(getPlatformId(stationId, direction))) return undefined;
 
-  const returnSegment = findNextSegment(layout.graphs[direction], stationId);
+  const returnSegment = findNextSegment(layout, stationId, direction);
   return (
     returnSegment &&
     turnBack(context, train, { ...sighting, direction, circuitId: getElement(returnSegment.circuitIds, 0) })
@@ -118,7 +127,8 @@ function turnBack(context: TrackingContext, train: TrackedTrain, sighting: Sight
   const endStationId = getElement(train.stationIds, -1);
   const run = startRun(context, omitDestination(sighting, endStationId));
   if (run && isLeavingPocketTrack(train, run)) return updateIdentity(train, sighting);
-  return run && { ...run, originStationId: endStationId, carCount: run.carCount || train.carCount };
+  const layoverStartTime = hasFinishedRun(train) ? train.circuitEntryTime : null;
+  return run && { ...run, originStationId: endStationId, layoverStartTime, carCount: run.carCount || train.carCount };
 }
 
 function moveTrain(
@@ -127,23 +137,34 @@ function moveTrain(
   reportedLocation: TrainLocation,
   sighting: Sighting
 ): TrackedTrain {
-  const location = stopAtEndStation(train, reportedLocation, sighting);
-  if (countCircuitsMoved(context.layout, train, location) > 0) {
+  const location = stopAtEndStation(context, train, reportedLocation, sighting);
+  const circuitCount = countCircuitsMoved(context.layout, train, location);
+  if (circuitCount > 0) {
     const entryTime = Math.max(getEntryTime(sighting), train.circuitEntryTime);
     return { ...train, ...location, ...getCircuitTimes(entryTime, sighting.time) };
   }
 
-  // A step backward restarts no timer, and does not undo an arrival at a station.
-  const keptLocation = location.stationIds[0] === train.stationIds[0] ? location : train;
+  // A step backward is believed only onto the platform that the train seemed to leave, and restarts no timer.
+  const isAtSamePlatform = location.circuitIndex === 0 && location.stationIds[0] === train.stationIds[0];
+  const keptLocation = circuitCount === 0 || isAtSamePlatform ? location : train;
   const entryTime = (keptLocation.circuitIndex === 0 ? train.stationArrivalTime : null) ?? train.circuitEntryTime;
   return { ...train, ...keptLocation, ...getCircuitTimes(entryTime, sighting.time) };
 }
 
-/** A train that runs past its end station toward a pocket track has finished its run at that station. */
-function stopAtEndStation(train: TrackedTrain, location: TrainLocation, sighting: Sighting): TrainLocation {
-  const stationId = getElement(location.stationIds, 0);
-  const isPastEnd = stationId === sighting.destinationStationId && stationId === train.stationIds.at(-1);
-  return isPastEnd ? { ...location, stationIds: [stationId], circuitIndex: 0 } : location;
+/** A train has also reached its end station if it runs on toward a pocket track, or reverses beside the platform. */
+function stopAtEndStation(
+  { layout }: TrackingContext,
+  train: TrackedTrain,
+  location: TrainLocation,
+  sighting: Sighting
+): TrainLocation {
+  const endStationId = getElement(train.stationIds, -1);
+  const endLocation = { ...location, stationIds: [endStationId], circuitIndex: 0 };
+  const isPastEnd = location.stationIds[0] === endStationId && sighting.destinationStationId === endStationId;
+  const isReversing =
+    sighting.direction !== train.direction &&
+    Math.abs(countCircuitsMoved(layout, location, endLocation)) <= MAX_BACKWARD_CIRCUIT_COUNT;
+  return isPastEnd || isReversing ? endLocation : location;
 }
 
 function getEntryTime({ time, secondsAtLocation }: Sighting): number {

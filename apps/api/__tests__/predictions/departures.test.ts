@@ -31,6 +31,24 @@ describe('the departure time', () => {
     expect(findStopSeconds(applyReports(0, buildReport('C', INBOUND)).pendingRuns[0], 'A')).toBe(339);
   });
 
+  test.each([
+    [600, 400],
+    [120, 260],
+  ])(
+    'at a mid-line station with a planned layover of %i s is %i s after a late arrival',
+    (layoverSeconds, expectedSeconds) => {
+      const trips = [
+        { id: 'inbound', blockId: 'block', departureSeconds: -240 - layoverSeconds, stops: 'ABC' },
+        { id: 'outbound', blockId: 'block', departureSeconds: 0, stops: 'CBA' },
+      ];
+      const { pendingRuns } = createTestEngine({ trips }).applyReports(
+        0,
+        buildReport('C', { destinationStationId: 'C' })
+      );
+      expect(findStopSeconds(pendingRuns[0], 'C')).toBe(expectedSeconds);
+    }
+  );
+
   test('is now for an overdue train that has turned back', () => {
     const [train] = createTestEngine({ trips: buildBlock('trip', -300) }).applyReports(0, buildReport('A')).trains;
     expect([train.scheduledTripId, findStopSeconds(train, 'A')]).toEqual(['trip', 0]);

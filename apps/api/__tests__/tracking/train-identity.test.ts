@@ -35,6 +35,18 @@ describe('a run keeps its id', () => {
     expect(trains).toMatchObject([{ trainId, direction: 1, nextStationId: 'C' }]);
   });
 
+  test('when its direction flips as it is reported one circuit back', () => {
+    const { applyReports, trainId } = startTrain('EF1');
+    const { trains } = applyReports(5, { ...buildReport('E'), direction: 2 });
+    expect(trains).toMatchObject([{ trainId, direction: 1, nextStationId: 'E' }]);
+  });
+
+  test('when its direction flips beside the last platform, which counts as its arrival', () => {
+    const { applyReports, trainId } = startTrain('EF2');
+    const { trains } = applyReports(45, { ...buildReport('EF5'), direction: 2 });
+    expect(trains).toMatchObject([{ trainId, nextStationId: 'F', secondsToNext: 0 }]);
+  });
+
   test('when its position jumps for one poll', () => {
     const { applyReports, trainId } = startTrain('AB3');
     expect(applyReports(5, buildReport('E')).trains).toMatchObject([{ trainId, nextStationId: 'B' }]);
@@ -68,6 +80,14 @@ describe('a run gets a new id', () => {
     const { trains } = applyReports(60, buildReport('BC2', { direction: 2 }));
     expect(trains).toMatchObject([{ direction: 2, nextStationId: 'B' }]);
     expect(trains[0].trainId).not.toBe(trainId);
+  });
+
+  test('when the train has reversed over three circuits with its old destination', () => {
+    const { applyReports, trainId } = startTrain('BC4');
+    const trains = ['BC3', 'BC2', 'BC1'].flatMap(
+      (position, index) => applyReports(15 * (index + 1), { ...buildReport(position), direction: 2 }).trains
+    );
+    expect(trains.map(train => train.trainId === trainId)).toEqual([true, true, false]);
   });
 
   test('when its TrainId stays at a position that the train cannot have reached', () => {

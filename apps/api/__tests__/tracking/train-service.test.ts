@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { buildReport, getTime } from '../../test/minimal-network';
+import { buildReport, getCircuitId, getTime } from '../../test/minimal-network';
 import { createTestEngine, OFFLOADED } from '../../test/test-engine';
 
 function listTrains(overrides) {
@@ -13,6 +13,10 @@ describe('which trains are listed', () => {
 
   test('a spurious train is not', () => {
     expect(listTrains({ serviceType: 'unknown', carCount: 0 })).toEqual([]);
+  });
+
+  test('a new train on the opposite track that heads away from its destination is not', () => {
+    expect(listTrains({ circuitId: getCircuitId('BC2', 2), destinationStationId: 'A' })).toEqual([]);
   });
 
   test('a Special train is, although it has no line or destination', () => {
