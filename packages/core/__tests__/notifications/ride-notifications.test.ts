@@ -77,8 +77,8 @@ describe('without updates', () => {
   });
 
   test.each([
-    [60, 'earlier', 23.25],
-    [61, 'later', 33.45],
+    [70, 'earlier', 23],
+    [71, 'later', 33.45],
   ])('if a connection is missed by %i s, the estimate is timed for the %s train', (seconds, _, expectedMinute) => {
     const ride = new TestRide({ runs: [ORANGE_1, { ...RED_1, startMinute: 9 - seconds / 60 }, RED_2] });
 

@@ -50,8 +50,8 @@ describe('with live updates', () => {
   });
 
   test.each([
-    [30, 'R1'],
-    [31, 'R2'],
+    [45, 'R1'],
+    [46, 'R2'],
   ])('a rider who reaches the platform %i s after a train is assumed to board %s', (seconds, expected) => {
     const ride = new TestRide({ runs: [ORANGE_1, { ...RED_1, startMinute: 9 - seconds / 60 }, RED_2] });
 

@@ -25,7 +25,7 @@ const EARLY_RUNNING_RATIO = 0.05;
 const MAX_EARLY_RUNNING_PER_LEG_MS = MINUTE_MS;
 
 /** About the error of the two predictions on which a connection depends. */
-const CONNECTION_TOLERANCE_MS = MINUTE_MS;
+const CONNECTION_TOLERANCE_MS = 70 * SECOND_MS;
 
 export interface EventTiming {
   /** Whether live data shows that the event is happening now. */

@@ -1,4 +1,4 @@
-import { DWELL_MS, isFreshResponse, type ArrivalsResponse } from '../arrivals/arrivals-response';
+import { isFreshResponse, type ArrivalsResponse } from '../arrivals/arrivals-response';
 import {
   buildConnection,
   findConnectingDeparture,
@@ -18,12 +18,13 @@ import { applyPredictedDuration, getRideDurationMs } from './ride-duration';
 import type { SessionObservation } from './session-observation';
 import { getCurrentLeg, replaceLeg } from './session-state';
 import { findSameDeparture } from './train-identity';
+import { MAX_DWELL_MS } from './train-sighting';
 import { assignDeparture, clearDeparture, getLegArrivalTime, hasBoarded } from './tracked-leg';
 
 /** Enough for the trains that leave during the longest step-free walk and the one after the connection. */
 const MAX_ALTERNATIVE_COUNT = 6;
 
-const DOORS_OPEN_MS = 30 * SECOND_MS;
+const DOORS_OPEN_MS = 45 * SECOND_MS;
 
 /** Finds the connection with which leg `legIndex` begins, from the session's latest times. */
 export function findLegConnection(session: TrackingSession, legIndex: number): Connection | undefined {
@@ -131,7 +132,7 @@ function findBoardableDeparture(
   const platformTime = getPlatformTime(timing);
   return departures.find(({ arrivalTime }) => {
     // A standing train is reported as arriving now.
-    const stopTime = arrivalTime > observationTime ? arrivalTime : arrivalTime - DWELL_MS;
+    const stopTime = arrivalTime > observationTime ? arrivalTime : arrivalTime - MAX_DWELL_MS;
     return stopTime + DOORS_OPEN_MS >= platformTime;
   });
 }

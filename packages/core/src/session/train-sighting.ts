@@ -1,4 +1,3 @@
-import { DWELL_MS } from '../arrivals/arrivals-response';
 import { isStationAhead } from '../arrivals/toward-destination';
 import { getElement } from '../collections';
 import type { Arrival } from '../live-data/arrival';
@@ -6,6 +5,10 @@ import type { LiveTrain, StopTime } from '../live-data/live-train';
 import type { Network } from '../network/network';
 import type { TrackedLeg } from '../schemas/tracking-session';
 import type { Leg } from '../schemas/trip';
+import { SECOND_MS } from '../time/instants';
+
+/** The longest that a train which is not held stands at a busy platform. */
+export const MAX_DWELL_MS = 75 * SECOND_MS;
 
 export function isServingLeg(train: LiveTrain, leg: Leg): boolean {
   return train.stopTimes.some(stop => stop.stationId === leg.toStationId);
@@ -27,7 +30,8 @@ export function applySighting(leg: TrackedLeg, train: LiveTrain): TrackedLeg {
     const pastTime = Math.min(arrivalTime, train.observationTime);
     if (index < nextStopIndex) return pastTime;
     // A standing train is reported as arriving now, but the rider's walk to a connection began when it stopped.
-    if (index === nextStopIndex && isAtStop && index > 0) return Math.max(pastTime, train.observationTime - DWELL_MS);
+    if (index === nextStopIndex && isAtStop && index > 0)
+      return Math.max(pastTime, train.observationTime - MAX_DWELL_MS);
     return timesByStationId.get(stationId) ?? arrivalTime;
   }
 
