@@ -107,6 +107,9 @@ export type TextVariant = keyof typeof TYPE_SCALE;
 /** WCAG 1.4.4 requires text to scale to 200%. */
 export const MAX_FONT_SCALE = 2;
 
+/** A header does not scroll: at 200%, a long station name would cover a third of a small phone. */
+export const MAX_HEADER_FONT_SCALE = 1.3;
+
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 };
 export const SCREEN_GUTTER = SPACING.xl;
 export const RADII = { chip: 8, control: 12, summary: 16, card: 20, sheet: 32, full: 999 };

@@ -23,7 +23,7 @@ export function useStorageStatus(): StorageStatus {
   return useStore(useDependencies().riderStorage.statusStore);
 }
 
-export function useSession(): Pick<SessionStoreState, 'session' | 'pendingAction' | 'requestError'> {
+export function useSession(): SessionStoreState {
   return useStore(useDependencies().sessionStore);
 }
 

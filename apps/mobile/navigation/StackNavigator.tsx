@@ -9,6 +9,7 @@ import { RouteChoiceScreen } from '@/screens/RouteChoiceScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
 import { StationDetailScreen } from '@/screens/StationDetailScreen';
 import { StationPickerScreen } from '@/screens/StationPickerScreen';
+import { TripHeatMapScreen } from '@/screens/TripHeatMapScreen';
 import { TripTrackerScreen } from '@/screens/TripTrackerScreen';
 import type { StackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -30,6 +31,7 @@ export function StackNavigator(): ReactElement {
       <Stack.Screen name="Arrivals" component={ArrivalsScreen} />
       <Stack.Screen name="ChooseTrain" component={ChooseTrainScreen} />
       <Stack.Screen name="TripTracker" component={TripTrackerScreen} />
+      <Stack.Screen name="TripHeatMap" component={TripHeatMapScreen} />
       <Stack.Screen name="StationDetail" component={StationDetailScreen} />
       <Stack.Screen name="EditFavorites" component={EditFavoritesScreen} />
       <Stack.Screen name="EditFavorite" component={EditFavoriteScreen} />

@@ -5,8 +5,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabParamList = {
   Home: undefined;
-  /** `leg` selects the line and the direction, and is marked on the strip. */
-  HeatMaps: { leg?: Leg } | undefined;
+  HeatMaps: undefined;
   Stations: undefined;
   Alerts: undefined;
 };
@@ -21,6 +20,7 @@ export type StackParamList = {
   /** With a `trip`, the choice starts tracking it. Without one, it corrects the active session. */
   ChooseTrain: { trip: Trip } | undefined;
   TripTracker: undefined;
+  TripHeatMap: { leg: Leg };
   StationDetail: { stationId: string };
   EditFavorites: undefined;
   EditFavorite: { favorite: Trip };

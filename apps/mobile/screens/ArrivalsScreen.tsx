@@ -45,8 +45,8 @@ function ArrivalsContent({ navigation, route }: StackScreenProps<'Arrivals'>): R
     <>
       {serviceChange && <ServiceChangeNotice serviceChange={serviceChange} />}
       {stepFreeOn && <StepFreeNotices legs={legs} onReplan={replanTrip} />}
-      <TripAlertBanner legs={legs} />
       <DelayAheadBanner legs={legs} />
+      <TripAlertBanner legs={legs} collapsedLineCount={2} />
     </>
   );
 

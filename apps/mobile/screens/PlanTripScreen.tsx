@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { NetworkGate } from '@/components/data/NetworkGate';
 import { StationFields } from '@/components/planning/StationFields';
 import { TimeConstraintField } from '@/components/planning/TimeConstraintField';
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { ErrorText } from '@/components/ui/ErrorText';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -29,11 +29,7 @@ export function PlanTripScreen({ navigation, route }: StackScreenProps<'PlanTrip
       title="Plan a trip"
       footer={
         <>
-          {hasSameStations && (
-            <AppText variant="metadata" color="statusCritical" accessibilityRole="alert" style={styles.error}>
-              Choose two different stations
-            </AppText>
-          )}
+          {hasSameStations && <ErrorText message="Choose two different stations" style={styles.error} />}
           <Button
             label="Find routes"
             isDisabled={!query || hasSameStations}

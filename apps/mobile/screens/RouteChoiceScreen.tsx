@@ -5,11 +5,12 @@ import { v4 as createUuid } from 'uuid';
 import { NetworkGate } from '@/components/data/NetworkGate';
 import { PlanNotices } from '@/components/route-choice/PlanNotices';
 import { QuerySummary } from '@/components/route-choice/QuerySummary';
-import { RouteActions } from '@/components/route-choice/RouteActions';
 import { RouteCard } from '@/components/route-choice/RouteCard';
 import { SavedRouteNotice } from '@/components/route-choice/SavedRouteNotice';
 import { SaveFavoriteSheet } from '@/components/route-choice/SaveFavoriteSheet';
 import { StepFreeAlternativeNotice } from '@/components/route-choice/StepFreeAlternativeNotice';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { StackScreen } from '@/components/ui/StackScreen';
@@ -79,12 +80,12 @@ function RouteChoiceContent({ navigation, route: { params: query } }: StackScree
               />
             ))}
             <SavedRouteNotice route={option} onOpenHome={() => navigation.popTo('Tabs', { screen: 'Home' })} />
-            <RouteActions
-              route={option}
-              currentTime={currentTime}
-              onStartTracking={() => handleStartTracking(option)}
-              onOpenArrivals={() => navigation.navigate('Arrivals', { trip: createTrip(option) })}
-              onSave={() => setTripToSave(createTrip(option))}
+            <Button label="Start tracking" icon="navigate" onPress={() => handleStartTracking(option)} />
+            <ButtonRow
+              actions={[
+                { label: 'Arrivals', onPress: () => navigation.navigate('Arrivals', { trip: createTrip(option) }) },
+                { label: 'Save as favorite', onPress: () => setTripToSave(createTrip(option)) },
+              ]}
             />
           </RouteCard>
         ))}

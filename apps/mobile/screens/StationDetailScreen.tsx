@@ -1,43 +1,27 @@
 import { getStationName } from '@pylon/core';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { NetworkGate } from '@/components/data/NetworkGate';
 import { StationBoard } from '@/components/stations/StationBoard';
-import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { StackScreen } from '@/components/ui/StackScreen';
-import { SPACING } from '@/constants/theme';
 import { useOptionalNetwork } from '@/hooks/useStaticData';
 import type { StackScreenProps } from '@/navigation/routes';
 
 export function StationDetailScreen({ navigation, route }: StackScreenProps<'StationDetail'>): ReactElement {
   const { stationId } = route.params;
   const network = useOptionalNetwork();
-  const footer = (
-    <View style={styles.footer}>
-      <Button
-        variant="outlined"
-        label="Trip from here"
-        onPress={() => navigation.navigate('PlanTrip', { originId: stationId })}
-        style={styles.button}
-      />
-      <Button
-        variant="outlined"
-        label="Trip to here"
-        onPress={() => navigation.navigate('PlanTrip', { destinationId: stationId })}
-        style={styles.button}
-      />
-    </View>
-  );
+  const planActions = [
+    { label: 'Trip from here', onPress: () => navigation.navigate('PlanTrip', { originId: stationId }) },
+    { label: 'Trip to here', onPress: () => navigation.navigate('PlanTrip', { destinationId: stationId }) },
+  ];
   return (
-    <StackScreen title={network ? getStationName(network, stationId) : 'Station'} footer={footer}>
+    <StackScreen
+      title={network ? getStationName(network, stationId) : 'Station'}
+      footer={<ButtonRow actions={planActions} />}
+    >
       <NetworkGate>
         <StationBoard stationId={stationId} />
       </NetworkGate>
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', gap: SPACING.sm },
-  button: { flex: 1 },
-});

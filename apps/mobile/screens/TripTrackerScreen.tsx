@@ -1,9 +1,11 @@
-import { getStationName, type TrackingSession } from '@pylon/core';
+import { getStationName, isSessionActive, type SessionCorrection, type TrackingSession } from '@pylon/core';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { NetworkGate } from '@/components/data/NetworkGate';
+import { CorrectionSheet } from '@/components/tracking/CorrectionSheet';
 import { SessionView } from '@/components/tracking/SessionView';
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
@@ -20,6 +22,7 @@ export function TripTrackerScreen({ navigation }: StackScreenProps<'TripTracker'
   const { session: storedSession, pendingAction } = useSession();
   // Keeps a stopped trip on screen during the transition to Home.
   const [closedSession, setClosedSession] = useState<TrackingSession | null>(null);
+  const [isCorrecting, setIsCorrecting] = useState(false);
   const network = useOptionalNetwork();
   const refreshControl = useRefreshControl(tracker.refreshSession);
   const session = storedSession ?? closedSession;
@@ -28,6 +31,16 @@ export function TripTrackerScreen({ navigation }: StackScreenProps<'TripTracker'
     setClosedSession(session);
     void tracker.stopTracking();
     navigation.popTo('Tabs', { screen: 'Home' });
+  }
+
+  function correctTracking(correction: SessionCorrection): void {
+    setIsCorrecting(false);
+    void tracker.correctTracking(correction);
+  }
+
+  function openChooseTrain(): void {
+    setIsCorrecting(false);
+    navigation.navigate('ChooseTrain');
   }
 
   if (pendingAction === 'start') {
@@ -51,16 +64,25 @@ export function TripTrackerScreen({ navigation }: StackScreenProps<'TripTracker'
     );
   }
 
-  const { name, originId, destinationId } = session.trip;
+  const { originId, destinationId } = session.trip;
+  const isActive = isSessionActive(session);
+  const stopAction = { label: 'Stop tracking', onPress: closeTrip };
+  // A second "I missed this train" during the first one's request would skip a second train.
+  const correctAction = {
+    label: 'Wrong train?',
+    isDisabled: pendingAction !== null,
+    onPress: () => setIsCorrecting(true),
+  };
+
   return (
     <StackScreen
-      overline={name ?? (network && `From ${getStationName(network, originId)}`)}
+      overline={network && `From ${getStationName(network, originId)}`}
       title={network ? `To ${getStationName(network, destinationId)}` : 'Your trip'}
       footer={
         session.state === 'arrived' ? (
           <Button label="Back to Home" onPress={closeTrip} />
         ) : (
-          <Button label="Stop tracking" variant="outlined" onPress={closeTrip} />
+          <ButtonRow actions={isActive ? [correctAction, stopAction] : [stopAction]} />
         )
       }
     >
@@ -68,12 +90,18 @@ export function TripTrackerScreen({ navigation }: StackScreenProps<'TripTracker'
         <ScreenScrollView testID="trip-tracker" refreshControl={refreshControl} contentContainerStyle={styles.content}>
           <SessionView
             session={session}
-            onCorrect={correction => void tracker.correctTracking(correction)}
-            onChooseTrain={() => navigation.navigate('ChooseTrain')}
+            onCorrect={correctTracking}
+            onChooseTrain={openChooseTrain}
             onOpenSettings={() => navigation.navigate('Settings')}
           />
         </ScreenScrollView>
       </NetworkGate>
+      <CorrectionSheet
+        isVisible={isCorrecting && isActive}
+        onClose={() => setIsCorrecting(false)}
+        onMissTrain={() => correctTracking({ kind: 'missedTrain' })}
+        onChooseTrain={openChooseTrain}
+      />
     </StackScreen>
   );
 }

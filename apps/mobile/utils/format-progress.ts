@@ -2,6 +2,9 @@ import { getElement, getStationName, type Network, type TripProgress } from '@py
 import { formatCount, joinLabelParts } from './format-text';
 import { formatMinutes, formatSpokenMinutes } from './format-time';
 
+/** Not "Now", because a stop's countdown also reaches 0 while the train is held in a tunnel. */
+export const DUE_STOP_TEXT = 'Due';
+
 /** Returns whether live data shows that the next stop ends the current leg. */
 export function isAlightingNext({ phase, isAtStop, isStale, legs, currentLegIndex }: TripProgress): boolean {
   return phase === 'onboard' && !isAtStop && !isStale && getElement(legs, currentLegIndex).remainingStops.length === 1;

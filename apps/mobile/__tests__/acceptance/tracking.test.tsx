@@ -5,7 +5,7 @@ import { buildFavorite, buildPrediction, buildTrainPosition } from '@/test/stub-
 async function trackFavoriteTrain(trainLabel: RegExp) {
   await pressButton(/^Commute/);
   await pressButton(trainLabel);
-  await screen.findByRole('button', { name: 'I missed this train', disabled: false });
+  await screen.findByRole('button', { name: 'Wrong train?', disabled: false });
 }
 
 test('check 6: one stop before the destination, a single "Time to get off" notification is sent', async () => {

@@ -79,6 +79,7 @@ describe('"I’m on a different train"', () => {
   it('marks the train that is tracked', async () => {
     await openTripTracker(16);
 
+    await pressButton('Wrong train?');
     await pressButton('I’m on a different train');
 
     expect(await screen.findByLabelText(/Tracking now$/)).toHaveTextContent(/Gallery Place/);
@@ -86,6 +87,7 @@ describe('"I’m on a different train"', () => {
 
   it('moves the session to the chosen train', async () => {
     await openTripTracker(16);
+    await pressButton('Wrong train?');
     await pressButton('I’m on a different train');
 
     await pressButton(/^At Foggy Bottom/);

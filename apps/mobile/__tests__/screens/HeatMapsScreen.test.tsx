@@ -102,7 +102,7 @@ describe('opened from a delay warning', () => {
   async function openFromWarning() {
     await renderApp({ favorites: [buildFavorite('Work', ['RD A02 B01'])], stub: { segments: [severeSegment] } });
     await pressButton(/^Work/);
-    await pressButton('See heat map');
+    await pressButton(/^Delay ahead/);
     await screen.findByText('Your trip');
   }
 
@@ -128,12 +128,12 @@ describe('opened from a delay warning', () => {
     expect(screen.queryByText('Your trip')).toBeNull();
   });
 
-  it('removes the mark when the rider leaves the tab', async () => {
+  it('returns to the trip on Back', async () => {
     await openFromWarning();
-    openTab('Alerts');
-    openTab('HeatMaps');
-    await screen.findByLabelText(SEVERE_LABEL);
-    expect(screen.queryByText('Your trip')).toBeNull();
+
+    await pressButton('Back');
+
+    expect(await screen.findByLabelText('Already riding')).toBeOnTheScreen();
   });
 });
 

@@ -2,6 +2,7 @@ import { buildOutage } from '@pylon/core/test/builders';
 import { getClockTime } from '@pylon/core/test/schedule-builder';
 import { buildTestTimetable } from '@pylon/core/test/timetable-builder';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { chooseStation, enterTrip, listStubLines, searchInPicker } from '@/test/planning';
 import { pressButton, renderApp } from '@/test/render-app';
 
@@ -39,6 +40,15 @@ describe('the form', () => {
     fireEvent.press((await screen.findAllByLabelText(/^Metro Center, /))[1]!);
 
     expect(screen.getByText('Choose two different stations')).toBeOnTheScreen();
+  });
+
+  test('an error is announced to screen readers', async () => {
+    await renderApp({ stub: { lines } });
+    const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    await enterTrip('Vienna', 'Vienna');
+
+    expect(announce.mock.calls).toEqual([['Choose two different stations']]);
   });
 
   test('a time after the timetable is limited to its end', async () => {

@@ -113,10 +113,12 @@ describe('a chosen time', () => {
     expect(screen.getByText('No train arrives in time')).toBeOnTheScreen();
   });
 
-  test("tomorrow's trip cannot be tracked yet", async () => {
+  test("tomorrow's trip can be tracked", async () => {
     await findRoutesAt('Depart at', getClockTime('12:00', '2026-10-29'));
 
-    expect(screen.getByLabelText('Start tracking')).toBeDisabled();
+    await pressButton('Start tracking');
+
+    expect(await screen.findByLabelText(/^Estimated arrival · Tomorrow, 12:26/)).toBeOnTheScreen();
   });
 });
 
@@ -152,13 +154,16 @@ describe('outages', () => {
     expect(await screen.findByText('Elevator and escalator status unknown')).toBeOnTheScreen();
   });
 
-  test('avoidance says when every route has an outage', async () => {
-    await openPlanTrip({ stub: { outages: [buildOutage({ stationId: 'A01' })] } });
+  test.each([
+    ['A01', 'There is no practical way around it.'],
+    ['C05', 'On the best route, outages are only at stations where you stay on the train.'],
+  ])('an unavoidable outage at %s is explained with "%s"', async (stationId, expectedMessage) => {
+    await openPlanTrip({ stub: { outages: [buildOutage({ stationId })] } });
 
     await pressButton('Avoid stations with outages');
     await pressButton('Find routes');
 
-    expect(screen.getByText('Every route has an outage')).toBeOnTheScreen();
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
 
   test('a step-free alternative replaces the destination', async () => {

@@ -36,23 +36,40 @@ describe('the search', () => {
 
 describe("a station's trains", () => {
   const timetable = buildTestTimetable({ 'RD A15 B11': ['12:05'] });
+  const metroCenterPredictions = [
+    buildScheduledPrediction({ minutes: 12 }),
+    buildPrediction({ minutes: 4 }),
+    buildPrediction({ trainId: 'T2', stationId: 'C01', lineId: 'OR', endStationId: 'K08', minutes: 2 }),
+  ];
   const viennaPredictions = [
     buildPrediction({ trainId: 'T1', stationId: 'K08', lineId: 'OR', endStationId: 'K08', minutes: 3 }),
     buildPrediction({ trainId: 'T2', stationId: 'K08', lineId: 'OR', endStationId: 'D13', minutes: 6 }),
   ];
 
-  it('regression 1: include both levels, live then scheduled', async () => {
-    const predictions = [
-      buildScheduledPrediction({ minutes: 12 }),
-      buildPrediction({ minutes: 4 }),
-      buildPrediction({ trainId: 'T2', stationId: 'C01', lineId: 'OR', endStationId: 'K08', minutes: 2 }),
-    ];
-    await openStation('Metro Center', { predictions });
+  it('include both levels, live then scheduled', async () => {
+    await openStation('Metro Center', { predictions: metroCenterPredictions });
     expect(await listTrainLabels()).toEqual([
       'Orange Line to Vienna, 2 minutes, live, 8 cars',
       'Red Line to Glenmont, 4 minutes, live, 8 cars',
       'Red Line to Glenmont, 12 minutes, scheduled, 12:12 PM',
     ]);
+  });
+
+  it('are limited to the selected line', async () => {
+    await openStation('Metro Center', { predictions: metroCenterPredictions });
+
+    await pressButton('Orange Line');
+
+    expect(await listTrainLabels()).toEqual(['Orange Line to Vienna, 2 minutes, live, 8 cars']);
+  });
+
+  it('are all listed again when the line is deselected', async () => {
+    await openStation('Metro Center', { predictions: metroCenterPredictions });
+
+    await pressButton('Orange Line');
+    await pressButton('Orange Line');
+
+    expect(await listTrainLabels()).toHaveLength(3);
   });
 
   it('have their minutes to the end station', async () => {
@@ -61,7 +78,7 @@ describe("a station's trains", () => {
     expect(await screen.findByText('Reaches Glenmont in 16 min')).toBeOnTheScreen();
   });
 
-  it("regression 12: omit a terminating train from a terminal's departures", async () => {
+  it("omit a terminating train from a terminal's departures", async () => {
     await openStation('Vienna', { predictions: viennaPredictions });
     expect(await listTrainLabels()).toEqual(['Orange Line to New Carrollton, 6 minutes, live, 8 cars']);
   });

@@ -7,16 +7,23 @@ import * as countdownHook from '@/hooks/useTripCountdown';
 import { openTripTracker } from '@/test/open-trip-tracker';
 import { pressButton, renderApp } from '@/test/render-app';
 import { buildSegment } from '@/test/stub-builders';
+import type { StubState } from '@/test/stub-server';
 import { ARRIVAL_MINUTE, startRide, TWO_LEG_TRIP } from '@/test/two-leg-ride';
+import { waitForResponses } from '@/test/wait-for-responses';
 
 function listStopLabels() {
   return screen.getAllByTestId('stop-row').map(row => row.props.accessibilityLabel);
 }
 
-async function trackScheduledTrip(departuresByRun: Record<string, string[]>, dates?: string[]) {
-  const app = await renderApp({ stub: { timetable: buildTestTimetable(departuresByRun, dates) } });
+async function trackScheduledTrip(
+  departuresByRun: Record<string, string[]>,
+  dates?: string[],
+  stub?: Partial<StubState>
+) {
+  const app = await renderApp({ stub: { timetable: buildTestTimetable(departuresByRun, dates), ...stub } });
   await app.startTracking(TWO_LEG_TRIP);
   await pressButton(/^Tracked trip/);
+  await waitForResponses(app);
 }
 
 describe('progress', () => {
@@ -29,6 +36,12 @@ describe('progress', () => {
     await openTripTracker(minute);
 
     expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  it('does not say "Now" while the train is short of the platform', async () => {
+    await openTripTracker(9.8);
+
+    expect(screen.getByLabelText(/^Get off at Metro Center/)).toHaveTextContent(/Due$/);
   });
 
   it('shows the arrival of the trip and of each leg', async () => {
@@ -85,6 +98,12 @@ describe('progress', () => {
 });
 
 describe('connection', () => {
+  it('is part of the next step, above the stop list', async () => {
+    await openTripTracker(7);
+
+    expect(screen.getByLabelText('Change at Metro Center in 2 stops, Transfer: Wait 3 min – hurry')).toBeOnTheScreen();
+  });
+
   it('goes from "hurry" to "may miss" when the first leg slips by 2 minutes', async () => {
     const { app, ride } = await openTripTracker(0);
     expect(screen.getByText('Wait 3 min – hurry')).toBeOnTheScreen();
@@ -140,7 +159,7 @@ describe('warnings', () => {
   it('links to Settings when the notification permission is denied', async () => {
     await openTripTracker(7, { permissionStatus: 'denied' });
 
-    await pressButton('Go to Settings');
+    await pressButton(/^Notifications are blocked/);
 
     expect(screen.getByRole('header', { name: 'Settings' })).toBeOnTheScreen();
   });
@@ -150,8 +169,23 @@ describe('without live data', () => {
   it('gives the day and clock times of a scheduled trip tomorrow', async () => {
     await trackScheduledTrip({ 'OR K04 D13': ['08:00'], 'RD A01 B11': ['08:15'] }, ['2026-10-29']);
 
+    expect(screen.getByLabelText('Board at Ballston-MU, Tomorrow, 8:00 AM')).toBeOnTheScreen();
     expect(screen.getByText('Estimated arrival · Tomorrow')).toBeOnTheScreen();
     expect(listStopLabels()[0]).toMatch(/^Ballston-MU, 8:00\sAM/);
+  });
+
+  it("does not show today's delay on a trip tomorrow", async () => {
+    const segments = [buildSegment({ currentSeconds: 420 })];
+
+    await trackScheduledTrip({ 'OR K04 D13': ['08:00'], 'RD A01 B11': ['08:15'] }, ['2026-10-29'], { segments });
+
+    expect(screen.queryByText(/^Delay ahead/)).toBeNull();
+  });
+
+  it('says that a connection wait is from the timetable', async () => {
+    await trackScheduledTrip({ 'OR K04 D13': ['12:05'], 'RD A01 B11': ['12:20'] });
+
+    expect(screen.getByText('Transfer: Wait 7 min – walk (scheduled)')).toBeOnTheScreen();
   });
 
   it('asks the rider to open the app again before a later trip', async () => {
@@ -187,6 +221,7 @@ it.each([
 ])('waits for the next train after "I missed this train" at %s', async (_, minute, expectedLabel) => {
   await openTripTracker(minute);
 
+  await pressButton('Wrong train?');
   await pressButton('I missed this train');
 
   expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();

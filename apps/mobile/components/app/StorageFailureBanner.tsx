@@ -3,7 +3,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { SCREEN_GUTTER, SPACING } from '@/constants/theme';
 import { useDependencies } from '@/hooks/useDependencies';
-import { useFavorites, useSettings, useStorageStatus } from '@/hooks/useStores';
+import { useFavorites, useSession, useSettings, useStorageStatus } from '@/hooks/useStores';
 import { createThemedStyles, useThemedStyles } from '@/hooks/useThemedStyles';
 
 /** Appears below every screen while a change exists only in memory, or stored data could not be read. */
@@ -12,6 +12,7 @@ export function StorageFailureBanner(): ReactElement | null {
   const { riderStorage } = useDependencies();
   const { loadFavorites } = useFavorites();
   const { loadSettings } = useSettings();
+  const { loadSession } = useSession();
   const { hasFailedRead, hasFailedWrite } = useStorageStatus();
   if (!hasFailedRead && !hasFailedWrite) return null;
 
@@ -28,9 +29,12 @@ export function StorageFailureBanner(): ReactElement | null {
       ) : (
         <NoticeBanner
           tone="warning"
-          title="Couldn’t load your favorites and settings"
+          title="Couldn’t load your trips and settings"
           message="Nothing has been deleted."
-          action={{ label: 'Load again', onPress: () => void riderStorage.retryReads([loadFavorites, loadSettings]) }}
+          action={{
+            label: 'Load again',
+            onPress: () => void riderStorage.retryReads([loadFavorites, loadSettings, loadSession]),
+          }}
         />
       )}
     </SafeAreaView>

@@ -1,7 +1,7 @@
 import type { Arrival, ArrivalBoard } from '@pylon/core';
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { ListCell } from '@/components/data/ListCell';
+import { AppList } from '@/components/ui/AppList';
 import { screenStyles } from '@/components/ui/ScreenScrollView';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
@@ -57,17 +57,14 @@ function renderItem({ item }: ListRenderItemInfo<ListItem>): ReactElement {
 /** Lists each section's live trains, then the "Scheduled" divider and its scheduled trains. */
 export function ArrivalList({ header, sections, onRefresh }: ArrivalListProps): ReactElement {
   return (
-    <FlashList
+    <AppList
       testID="arrival-list"
       data={sections.flatMap(listSectionItems)}
       renderItem={renderItem}
       keyExtractor={item => item.key}
       getItemType={item => item.type}
-      CellRendererComponent={ListCell}
       ListHeaderComponent={header}
       refreshControl={useRefreshControl(onRefresh)}
-      // The default would keep the rows still and put a new banner above them out of sight.
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={screenStyles.content}
     />
   );

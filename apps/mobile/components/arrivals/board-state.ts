@@ -8,6 +8,11 @@ export function isBoardEmpty(board: ArrivalBoard): boolean {
   return listBoardArrivals(board).length === 0;
 }
 
+export function filterBoardByLine({ live, scheduled }: ArrivalBoard, lineId: string): ArrivalBoard {
+  const isOnLine = (arrival: Arrival): boolean => arrival.lineId === lineId;
+  return { live: live.filter(isOnLine), scheduled: scheduled.filter(isOnLine) };
+}
+
 export function limitBoard({ live, scheduled }: ArrivalBoard, maxRowCount: number): ArrivalBoard {
   return { live: live.slice(0, maxRowCount), scheduled: scheduled.slice(0, Math.max(0, maxRowCount - live.length)) };
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DateTimeRow } from '@/components/app/DateTimeRow';
 import { AppText } from '@/components/ui/AppText';
+import { ErrorText } from '@/components/ui/ErrorText';
 import { SPACING } from '@/constants/theme';
 import { parseWindowTime, serializeWindowTime } from './alert-window-text';
 import { DayToggles } from './DayToggles';
@@ -18,11 +19,7 @@ export function AlertWindowFields({ alertWindow, error, onChange }: AlertWindowF
     <View>
       <View style={styles.days}>
         <DayToggles days={alertWindow.days} onChange={days => onChange({ ...alertWindow, days })} />
-        {error !== undefined && (
-          <AppText variant="metadata" color="statusCritical" accessibilityRole="alert" aria-live="polite">
-            {error}
-          </AppText>
-        )}
+        {error !== undefined && <ErrorText message={error} />}
       </View>
       <DateTimeRow
         label="Start"

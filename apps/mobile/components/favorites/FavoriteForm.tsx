@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { TripNameField } from '@/components/planning/TripNameField';
 import { PermissionBanner } from '@/components/tracking/PermissionBanner';
 import { Button } from '@/components/ui/Button';
-import { NoticeBanner } from '@/components/ui/NoticeBanner';
+import { NoticeButton } from '@/components/ui/NoticeButton';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { SPACING } from '@/constants/theme';
@@ -63,12 +63,13 @@ export function FavoriteForm({ draft, onChange, onDelete, onOpenSettings }: Favo
       </View>
       {draft.alertWindow && <PermissionBanner onOpenSettings={onOpenSettings} />}
       {draft.alertWindow && !notificationsOn && (
-        <NoticeBanner
+        <NoticeButton
           tone="neutral"
           icon="notifications-off"
           title="Notifications are off"
-          message="Turn them on to get this trip’s alerts."
-          action={{ label: 'Go to Settings', onPress: onOpenSettings }}
+          message="Turn them on in Settings to get this trip’s alerts."
+          accessibilityHint="Opens Settings"
+          onPress={onOpenSettings}
         />
       )}
       <Button label="Delete favorite" variant="destructive" icon="trash-outline" onPress={onDelete} />

@@ -35,7 +35,7 @@ export function HeatMapHeader({ line, direction, heatMap, onChange }: HeatMapHea
   });
   return (
     <View style={styles.header}>
-      <LinePicker lineId={line.id} onChange={lineId => onChange({ lineId, direction })} />
+      <LinePicker selectedLineId={line.id} onSelect={lineId => onChange({ lineId, direction })} />
       <SegmentedControl
         accessibilityLabel="Direction"
         options={directionOptions}

@@ -32,7 +32,7 @@ function findSectionLabel(network: Network, { section }: HeatMapStop, previousSt
   return previousStop ? 'Both branches' : undefined;
 }
 
-/** Scrolls to the rider's leg once, when that is first laid out. Give each line, direction and leg its own `key`. */
+/** Scrolls to the rider's leg once, when that is first laid out. Give each line and direction its own `key`. */
 export function HeatMapStrip({ heatMap, header }: HeatMapStripProps): ReactElement {
   const { stops, trains, isLoading, refresh } = heatMap;
   const network = useNetwork();

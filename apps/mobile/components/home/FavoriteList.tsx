@@ -1,7 +1,7 @@
 import type { Trip } from '@pylon/core';
-import { FlashList, type ViewToken } from '@shopify/flash-list';
+import type { ViewToken } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { ListCell } from '@/components/data/ListCell';
+import { AppList } from '@/components/ui/AppList';
 import { Button } from '@/components/ui/Button';
 import { screenStyles } from '@/components/ui/ScreenScrollView';
 import { SectionLabel } from '@/components/ui/SectionLabel';
@@ -33,12 +33,11 @@ export function FavoriteList({ header, favorites, onOpenFavorite, onEdit }: Favo
   }
 
   return (
-    <FlashList
+    <AppList
       testID="favorite-list"
       data={favorites}
       keyExtractor={favorite => favorite.id}
       renderItem={({ item }) => <FavoriteItem favorite={item} planner={planner} onPress={onOpenFavorite} />}
-      CellRendererComponent={ListCell}
       ListHeaderComponent={
         <>
           {header}
@@ -51,8 +50,6 @@ export function FavoriteList({ header, favorites, onOpenFavorite, onEdit }: Favo
       }
       onViewableItemsChanged={handleViewableItemsChanged}
       refreshControl={useRefreshControl(refresh)}
-      // The default would scroll after a reordered favorite.
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={screenStyles.content}
     />
   );

@@ -1,4 +1,4 @@
-import type { RouteChoice, TimeConstraint, TripQuery } from '@pylon/core';
+import type { RouteChoice, RouteOption, TimeConstraint, TripQuery } from '@pylon/core';
 import type { ReactElement } from 'react';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { formatDayAndTime } from '@/utils/format-time';
@@ -20,7 +20,14 @@ function formatNearestTrain(
   return `${label}: ${formatDayAndTime(journey.departureTime, currentTime)}`;
 }
 
-/** Explains where the routes fall short of what the rider asked for. */
+function formatOutageImpact(options: RouteOption[]): string {
+  if (options[0]?.outageWarnings.every(warning => warning.role === 'passed')) {
+    return 'On the best route, outages are only at stations where you stay on the train.';
+  }
+  return options.length > 1 ? 'The least affected route comes first.' : 'There is no practical way around it.';
+}
+
+/** Explains each constraint of `query` that the routes do not satisfy. */
 export function PlanNotices({ query, choice, currentTime }: PlanNoticesProps): ReactElement {
   const { status, options } = choice;
   const hasUnavoidableOutage = query.avoidOutages && options.every(option => option.outageWarnings.length > 0);
@@ -43,13 +50,7 @@ export function PlanNotices({ query, choice, currentTime }: PlanNoticesProps): R
         />
       )}
       {hasUnavoidableOutage && (
-        <NoticeBanner
-          tone="neutral"
-          title="Every route has an outage"
-          message={
-            options.length > 1 ? 'The least affected route comes first.' : 'There is no practical way around it.'
-          }
-        />
+        <NoticeBanner tone="neutral" title="Every route has an outage" message={formatOutageImpact(options)} />
       )}
     </>
   );

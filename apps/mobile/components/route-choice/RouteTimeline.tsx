@@ -25,14 +25,14 @@ function StopLine({ name, time }: StopLineProps): ReactElement {
   return (
     <View style={styles.stop}>
       <View style={styles.marker} />
-      <AppText variant="option" style={styles.stopName}>
-        {name}
-      </AppText>
-      {time !== undefined && (
-        <AppText variant="metadata" color="textMuted">
-          {formatClockTime(time)}
-        </AppText>
-      )}
+      <View style={styles.stopText}>
+        <AppText variant="option">{name}</AppText>
+        {time !== undefined && (
+          <AppText variant="metadata" color="textMuted">
+            {formatClockTime(time)}
+          </AppText>
+        )}
+      </View>
     </View>
   );
 }
@@ -114,7 +114,14 @@ const themedStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 2,
     borderColor: colors.textDefault,
   },
-  stopName: { flex: 1 },
+  stopText: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
   leg: { flexDirection: 'row', gap: SPACING.md },
   track: { width: TRACK_WIDTH, marginHorizontal: (MARKER_DIAMETER - TRACK_WIDTH) / 2, borderRadius: RADII.full },
   legContent: { flex: 1, gap: SPACING.xs, paddingVertical: SPACING.sm },

@@ -1,9 +1,10 @@
 import { buildStationSearchIndex, listStationOutages, searchStations, type StationGroup } from '@pylon/core';
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OutageStatusNotice } from '@/components/stations/OutageStatusNotice';
 import { StationRow } from '@/components/stations/StationRow';
+import { AppList } from '@/components/ui/AppList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LinePicker } from '@/components/ui/LinePicker';
 import { SearchField } from '@/components/ui/SearchField';
@@ -26,6 +27,7 @@ export function StationSearch({ isGroupedByLine = false, autoFocus, onSelect }: 
   const { data: outages = [], status: outageStatus } = useRelevantOutages();
   const [queryText, setQueryText] = useState('');
   const [lineId, setLineId] = useState<string>();
+  const listRef = useRef<FlashListRef<StationListItem>>(null);
   const searchIndex = useMemo(() => buildStationSearchIndex(network), [network]);
 
   const hasLineHeaders = isGroupedByLine && queryText.trim() === '';
@@ -33,9 +35,9 @@ export function StationSearch({ isGroupedByLine = false, autoFocus, onSelect }: 
     ? listItemsByLine(network, lineId)
     : listMatchItems(searchStations(searchIndex, queryText));
 
-  function toggleLine(pressedLineId: string): void {
-    setLineId(pressedLineId === lineId ? undefined : pressedLineId);
-  }
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [lineId, queryText]);
 
   function renderItem({ item }: { item: StationListItem }): ReactElement {
     if (item.kind === 'line') return <LineHeader lineId={item.lineId} />;
@@ -56,12 +58,12 @@ export function StationSearch({ isGroupedByLine = false, autoFocus, onSelect }: 
       <View style={styles.controls}>
         <SearchField label="Search stations" value={queryText} onChangeText={setQueryText} autoFocus={autoFocus} />
         <OutageStatusNotice status={outageStatus} />
-        {hasLineHeaders && <LinePicker lineId={lineId} onChange={toggleLine} />}
+        {hasLineHeaders && (
+          <LinePicker selectedLineId={lineId} onSelect={setLineId} onDeselect={() => setLineId(undefined)} />
+        )}
       </View>
-      <FlashList
-        // Each filter gets a new list, which starts at the top. FlashList can also throw when its data shrinks
-        // while a row's layout event is pending: https://github.com/Shopify/flash-list/issues/2291
-        key={`${lineId} ${queryText}`}
+      <AppList
+        ref={listRef}
         data={items}
         keyExtractor={item => item.key}
         getItemType={item => item.kind}

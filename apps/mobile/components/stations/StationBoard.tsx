@@ -13,18 +13,16 @@ import {
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ArrivalList, type ArrivalSection } from '@/components/arrivals/ArrivalList';
-import { isBoardEmpty } from '@/components/arrivals/board-state';
+import { filterBoardByLine, isBoardEmpty } from '@/components/arrivals/board-state';
 import { BoardStatus } from '@/components/arrivals/BoardStatus';
 import { EmptyBoard } from '@/components/arrivals/EmptyBoard';
-import { AppText } from '@/components/ui/AppText';
 import type { RowNote } from '@/components/ui/CountdownRow';
-import { LineBadgeList } from '@/components/ui/LineBadgeList';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SPACING } from '@/constants/theme';
 import { useArrivals, useOutages, useTrains } from '@/hooks/useLiveData';
 import { useRiderContext } from '@/hooks/useRiderContext';
-import { formatLineNames } from '@/utils/format-lines';
 import { formatMinutes } from '@/utils/format-time';
+import { StationLines } from './StationLines';
 import { StationOutages } from './StationOutages';
 
 const BOARD_OPTIONS: { value: keyof StationBoards; label: string }[] = [
@@ -62,12 +60,13 @@ export function StationBoard({ stationId }: StationBoardProps): ReactElement {
   const trains = useTrains(lineIds);
   const outages = useOutages();
   const [selectedBoardName, setSelectedBoardName] = useState<keyof StationBoards>('departures');
+  const [selectedLineId, setSelectedLineId] = useState<string>();
 
   const boards = buildStationBoards(stationId, responses[0], context);
   const hasTerminatingTrains = !isBoardEmpty(boards.terminating);
   const boardName = hasTerminatingTrains ? selectedBoardName : 'departures';
-  const board = boards[boardName];
-  const firstTrain = isBoardEmpty(board) ? findFirstStationTrain(stationId, context) : undefined;
+  const board = selectedLineId === undefined ? boards[boardName] : filterBoardByLine(boards[boardName], selectedLineId);
+  const firstTrain = isBoardEmpty(boards[boardName]) ? findFirstStationTrain(stationId, context) : undefined;
 
   function refreshStation(): Promise<unknown> {
     return Promise.all([refreshArrivals(), trains.refresh(), outages.refresh()]);
@@ -82,15 +81,10 @@ export function StationBoard({ stationId }: StationBoardProps): ReactElement {
       note: boardName === 'departures' ? describeEndStation(arrival, trains.data ?? [], context) : TERMINATING_NOTE,
     }),
   };
-  const lineNames = formatLineNames(network, lineIds);
+
   const header = (
     <View style={styles.header}>
-      <View accessible accessibilityLabel={lineNames} style={styles.lines}>
-        <LineBadgeList lineIds={lineIds} />
-        <AppText variant="metadata" color="textMuted">
-          {lineNames}
-        </AppText>
-      </View>
+      <StationLines lineIds={lineIds} selectedLineId={selectedLineId} onChange={setSelectedLineId} />
       <StationOutages outages={listStationOutages(network, outages.data ?? [], stationId)} status={outages.status} />
       {hasTerminatingTrains && (
         <SegmentedControl
@@ -107,5 +101,4 @@ export function StationBoard({ stationId }: StationBoardProps): ReactElement {
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md, paddingBottom: SPACING.sm },
-  lines: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
 });

@@ -1,4 +1,12 @@
-import { getElement, getStationName, type LegProgress, type Network, type TripProgress } from '@pylon/core';
+import {
+  formatConnectionWait,
+  getElement,
+  getStationName,
+  type Connection,
+  type LegProgress,
+  type Network,
+  type TripProgress,
+} from '@pylon/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
@@ -8,8 +16,6 @@ import { useNetwork } from '@/hooks/useStaticData';
 import { isAlightingNext } from '@/utils/format-progress';
 import { formatCount, joinLabelParts } from '@/utils/format-text';
 import { formatLegTrainName } from '@/utils/format-trains';
-
-const TIGHT_CONNECTION_LABEL = 'Tight connection';
 
 interface NextStepProps {
   progress: TripProgress;
@@ -28,21 +34,25 @@ function describeNextStep(network: Network, progress: TripProgress): { leg: LegP
   return { leg, text: `Change at ${legEnd}` };
 }
 
-/** What the rider has to do next. On a long leg, the list shows it only after scrolling. */
+function formatWaitSummary(connection: Connection): string {
+  const sourceNote = connection.departure.kind === 'scheduled' ? ' (scheduled)' : '';
+  return `Transfer: ${formatConnectionWait(connection)}${sourceNote}`;
+}
+
+/** The rider's next action and next connection wait. On a long leg, the list shows them only after scrolling. */
 export function NextStep({ progress }: NextStepProps): ReactElement {
   const network = useNetwork();
   const { leg, text } = describeNextStep(network, progress);
-  const nextBoardingIndex = progress.currentLegIndex + (progress.phase === 'onboard' ? 1 : 0);
-  const connectionLabel = progress.legs[nextBoardingIndex]?.connection?.label ?? 'walk';
-  const isTight = connectionLabel !== 'walk';
+  const connection = progress.legs.find(candidate => candidate.connection)?.connection;
+  const waitText = connection && formatWaitSummary(connection);
   return (
-    <View accessible accessibilityLabel={joinLabelParts([text, isTight && TIGHT_CONNECTION_LABEL])} style={styles.row}>
+    <View accessible accessibilityLabel={joinLabelParts([text, waitText])} style={styles.row}>
       <LineBadge lineId={leg.lineId} />
       <View style={styles.text}>
         <AppText variant="stopName">{text}</AppText>
-        {isTight && (
-          <AppText variant="captionStrong" color={TONE_TOKENS[CONNECTION_TONES[connectionLabel]].foreground}>
-            {TIGHT_CONNECTION_LABEL}
+        {connection && (
+          <AppText variant="option" color={TONE_TOKENS[CONNECTION_TONES[connection.label]].foreground}>
+            {waitText}
           </AppText>
         )}
       </View>

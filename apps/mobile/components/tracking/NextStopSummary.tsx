@@ -4,13 +4,14 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Countdown } from '@/components/ui/Countdown';
 import { RADII, SPACING } from '@/constants/theme';
+import { useCurrentTime } from '@/hooks/useClock';
 import { useFontScale, useHasLargeText } from '@/hooks/useFontScale';
 import { useNetwork } from '@/hooks/useStaticData';
 import { createThemedStyles, useThemedStyles } from '@/hooks/useThemedStyles';
 import { useTripCountdown } from '@/hooks/useTripCountdown';
-import { formatStopHeadline, formatStopRole, isAlightingNext } from '@/utils/format-progress';
+import { DUE_STOP_TEXT, formatStopHeadline, formatStopRole, isAlightingNext } from '@/utils/format-progress';
 import { joinLabelParts } from '@/utils/format-text';
-import { formatSpokenMinutes } from '@/utils/format-time';
+import { formatDayAndTime, formatSpokenMinutes } from '@/utils/format-time';
 import { NextStep } from './NextStep';
 
 /** Two lines of the larger type on a small phone, at the default font scale. */
@@ -20,15 +21,18 @@ interface NextStopSummaryProps {
   progress: TripProgress;
 }
 
-/** The one thing that a rider needs at a glance: where to board, the next stop, or where to get off. */
+/** The main card of Trip Tracker: where to board, the next stop, or where to get off. */
 export function NextStopSummary({ progress }: NextStopSummaryProps): ReactElement {
   const styles = useThemedStyles(themedStyles);
   const network = useNetwork();
+  const currentTime = useCurrentTime();
   const fontScale = useFontScale();
   const hasLargeText = useHasLargeText();
   const { departure } = getElement(progress.legs, progress.currentLegIndex);
-  const isStanding = progress.phase === 'onboard' && progress.isAtStop;
-  const minutes = useTripCountdown(departure && !isStanding ? progress.stop.arrivalTime : null);
+  const isDwelling = progress.phase === 'onboard' && progress.isAtStop;
+  const stopTime = departure && !isDwelling ? progress.stop.arrivalTime : null;
+  const minutes = useTripCountdown(stopTime);
+  const clockText = stopTime !== null && minutes === null && formatDayAndTime(stopTime, currentTime);
   const name = getStationName(network, progress.stop.stationId);
   const isAlighting = isAlightingNext(progress);
 
@@ -38,7 +42,7 @@ export function NextStopSummary({ progress }: NextStopSummaryProps): ReactElemen
         accessible
         accessibilityLabel={joinLabelParts([
           formatStopHeadline(network, progress),
-          minutes !== null && formatSpokenMinutes(minutes),
+          minutes === null ? clockText : formatSpokenMinutes(minutes),
         ])}
         style={hasLargeText ? styles.column : styles.row}
       >
@@ -49,8 +53,11 @@ export function NextStopSummary({ progress }: NextStopSummaryProps): ReactElemen
           <AppText variant={name.length * fontScale > MAX_LARGE_NAME_LENGTH ? 'screenTitle' : 'tabTitle'}>
             {name}
           </AppText>
+          {clockText && <AppText variant="sectionTitle">{clockText}</AppText>}
         </View>
-        {minutes !== null && <Countdown minutes={minutes} isMuted={progress.isStale} />}
+        {minutes !== null && (
+          <Countdown minutes={minutes} isMuted={progress.isStale} isInline={hasLargeText} dueText={DUE_STOP_TEXT} />
+        )}
       </View>
       <NextStep progress={progress} />
     </View>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { NoticeBanner } from '@/components/ui/NoticeBanner';
+import { NoticeButton } from '@/components/ui/NoticeButton';
 import { usePermission, useSettings } from '@/hooks/useStores';
 
 interface PermissionBannerProps {
@@ -12,12 +12,13 @@ export function PermissionBanner({ onOpenSettings }: PermissionBannerProps): Rea
   const { settings } = useSettings();
   if (permissionStatus !== 'denied' || !settings.notificationsOn) return null;
   return (
-    <NoticeBanner
+    <NoticeButton
       tone="neutral"
       icon="notifications-off"
       title="Notifications are blocked"
-      message="You won’t get stop reminders or alerts."
-      action={{ label: 'Go to Settings', onPress: onOpenSettings }}
+      message="Allow them in Settings to get alerts."
+      accessibilityHint="Opens Settings"
+      onPress={onOpenSettings}
     />
   );
 }

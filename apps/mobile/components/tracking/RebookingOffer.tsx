@@ -11,7 +11,6 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useArrivals } from '@/hooks/useLiveData';
 import { useRiderContext } from '@/hooks/useRiderContext';
 import { useSession } from '@/hooks/useStores';
-import { CorrectionButtons } from './CorrectionButtons';
 
 interface RebookingOfferProps {
   session: TrackingSession;
@@ -52,7 +51,7 @@ export function RebookingOffer(props: RebookingOfferProps): ReactElement {
       </View>
       {status.kind !== 'live' && <DataStatusPill status={status} />}
       <Button label="Track the next train" isDisabled={pendingAction !== null} onPress={onRebook} />
-      <CorrectionButtons onChooseTrain={onChooseTrain} />
+      <Button label="I’m on a different train" variant="outlined" onPress={onChooseTrain} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { getTripProgress, type SessionCorrection, type TrackingSession } from '@pylon/core';
+import { getTripProgress, needsLiveData, type SessionCorrection, type TrackingSession } from '@pylon/core';
 import type { ReactElement } from 'react';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useRiderContext } from '@/hooks/useRiderContext';
@@ -15,21 +15,30 @@ interface SessionViewProps {
 }
 
 /** Shows the view for the session's state, and announces each new stop and state to screen readers. */
-export function SessionView({ session, ...handlers }: SessionViewProps): ReactElement {
+export function SessionView({ session, onCorrect, onChooseTrain, onOpenSettings }: SessionViewProps): ReactElement {
   const context = useRiderContext();
   const progress = getTripProgress(session, context);
   const headline = formatTripHeadline(context.network, progress);
   useAnnouncement(headline);
 
   if (session.state === 'arrived') return <ArrivalSummary progress={progress} />;
-  if (!session.interruption) return <TripProgressView progress={progress} {...handlers} />;
+  if (!session.interruption) {
+    return (
+      <TripProgressView
+        progress={progress}
+        isLaterTrip={!needsLiveData(session, context.currentTime)}
+        onCorrect={onCorrect}
+        onOpenSettings={onOpenSettings}
+      />
+    );
+  }
   return (
     <RebookingOffer
       session={session}
       headline={headline}
       stationId={session.interruption.stationId}
-      onRebook={() => handlers.onCorrect({ kind: 'rebook' })}
-      onChooseTrain={handlers.onChooseTrain}
+      onRebook={() => onCorrect({ kind: 'rebook' })}
+      onChooseTrain={onChooseTrain}
     />
   );
 }

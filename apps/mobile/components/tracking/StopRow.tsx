@@ -7,6 +7,7 @@ import { SPACING } from '@/constants/theme';
 import { useNetwork } from '@/hooks/useStaticData';
 import { useTripCountdown } from '@/hooks/useTripCountdown';
 import { formatOutageSummary } from '@/utils/format-outages';
+import { DUE_STOP_TEXT } from '@/utils/format-progress';
 import { joinLabelParts } from '@/utils/format-text';
 import { formatMinutes, formatSpokenMinutes } from '@/utils/format-time';
 import { StopMarker } from './StopMarker';
@@ -27,10 +28,9 @@ interface StopRowProps {
   outages: Outage[] | undefined;
 }
 
-/** Says "Due" rather than "Now", because a countdown also runs out while a train is held in a tunnel. */
 function formatStopTime(arrivalTime: number, minutes: number | null): string {
   if (minutes === null) return formatClockTime(arrivalTime);
-  return minutes === 0 ? 'Due' : formatMinutes(minutes);
+  return minutes === 0 ? DUE_STOP_TEXT : formatMinutes(minutes);
 }
 
 /** Reads the clock itself, so that a tick renders only the rows whose countdown changes. */

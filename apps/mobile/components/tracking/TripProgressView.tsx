@@ -1,49 +1,36 @@
-import { getElement, MINUTE_MS, type SessionCorrection, type TripProgress } from '@pylon/core';
+import type { SessionCorrection, TripProgress } from '@pylon/core';
 import type { ReactElement } from 'react';
 import { DelayAheadBanner } from '@/components/trip/DelayAheadBanner';
 import { TripAlertBanner } from '@/components/trip/TripAlertBanner';
-import { Divider } from '@/components/ui/Divider';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
-import { useCurrentTime } from '@/hooks/useClock';
 import { useNetwork } from '@/hooks/useStaticData';
 import { formatTripHeadline } from '@/utils/format-progress';
 import { ArrivalEstimate } from './ArrivalEstimate';
-import { CorrectionButtons } from './CorrectionButtons';
-import { LaterTripNotice } from './LaterTripNotice';
 import { LegList } from './LegList';
 import { NextStopSummary } from './NextStopSummary';
 import { PermissionBanner } from './PermissionBanner';
 import { TrainNotice } from './TrainNotice';
 
-/** A rider notices a wrong train soon after its departure. Later, the corrections move below the stops. */
-const CORRECTION_PERIOD_MS = 5 * MINUTE_MS;
-
 interface TripProgressViewProps {
   progress: TripProgress;
+  /** Whether the departure is too distant for live data to apply to it. */
+  isLaterTrip: boolean;
   onCorrect: (correction: SessionCorrection) => void;
-  onChooseTrain: () => void;
   onOpenSettings: () => void;
 }
 
 /** Trip Tracker's content while the session is active. */
-export function TripProgressView(props: TripProgressViewProps): ReactElement {
-  const { progress, onCorrect, onChooseTrain, onOpenSettings } = props;
+export function TripProgressView({
+  progress,
+  isLaterTrip,
+  onCorrect,
+  onOpenSettings,
+}: TripProgressViewProps): ReactElement {
   const network = useNetwork();
-  const currentTime = useCurrentTime();
-  const leg = getElement(progress.legs, progress.currentLegIndex);
-  const isLost = progress.state === 'lost';
-  const isCorrectionLikely =
-    isLost || progress.phase !== 'onboard' || currentTime < leg.departureTime + CORRECTION_PERIOD_MS;
-  const corrections = (
-    <CorrectionButtons
-      onMissTrain={leg.departure ? () => onCorrect({ kind: 'missedTrain' }) : undefined}
-      onChooseTrain={onChooseTrain}
-    />
-  );
 
   return (
     <>
-      {isLost ? (
+      {progress.state === 'lost' ? (
         <NoticeBanner
           tone="warning"
           icon="help-circle"
@@ -55,13 +42,20 @@ export function TripProgressView(props: TripProgressViewProps): ReactElement {
       )}
       <ArrivalEstimate progress={progress} />
       <TrainNotice progress={progress} />
-      <LaterTripNotice />
-      <DelayAheadBanner legs={progress.remainingLegs} />
-      <TripAlertBanner legs={progress.remainingLegs} />
+      {isLaterTrip ? (
+        // Neither platform lets a closed app begin live tracking at a set time.
+        <NoticeBanner
+          tone="neutral"
+          icon="time"
+          title="Open Pylon before you leave"
+          message="Until then, times and reminders follow the timetable."
+        />
+      ) : (
+        <DelayAheadBanner legs={progress.remainingLegs} />
+      )}
+      <TripAlertBanner legs={progress.remainingLegs} collapsedLineCount={1} />
       <PermissionBanner onOpenSettings={onOpenSettings} />
-      {isCorrectionLikely ? corrections : <Divider />}
       <LegList progress={progress} onCorrect={onCorrect} />
-      {!isCorrectionLikely && corrections}
     </>
   );
 }

@@ -2,7 +2,7 @@ import { getStationName, listDelaysAhead, MINUTE_MS, type Leg } from '@pylon/cor
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { NoticeBanner } from '@/components/ui/NoticeBanner';
+import { NoticeButton } from '@/components/ui/NoticeButton';
 import { SPACING } from '@/constants/theme';
 import { useClockValue } from '@/hooks/useClock';
 import { useSegments } from '@/hooks/useLiveData';
@@ -29,16 +29,14 @@ export function DelayAheadBanner({ legs }: DelayAheadBannerProps): ReactElement 
   return (
     <View style={styles.list}>
       {delays.map(({ leg, fromStationId, toStationId, extraMinutes, band }) => (
-        <NoticeBanner
+        <NoticeButton
           key={leg.toStationId}
           tone={band === 'severe' ? 'critical' : 'warning'}
           icon="speedometer"
           title={`Delay ahead: about ${formatMinutes(extraMinutes)}`}
           message={`Trains are slow from ${getStationName(network, fromStationId)} to ${getStationName(network, toStationId)}.`}
-          action={{
-            label: 'See heat map',
-            onPress: () => navigation.navigate('Tabs', { screen: 'HeatMaps', params: { leg } }, { pop: true }),
-          }}
+          accessibilityHint="Opens the heat map"
+          onPress={() => navigation.navigate('TripHeatMap', { leg })}
         />
       ))}
     </View>

@@ -1,7 +1,7 @@
 import { listTripAlerts, type Alert, type Leg, type Network } from '@pylon/core';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { NoticeBanner } from '@/components/ui/NoticeBanner';
+import { NoticeButton } from '@/components/ui/NoticeButton';
 import { SPACING } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/useClock';
 import { useAlerts } from '@/hooks/useLiveData';
@@ -14,6 +14,8 @@ import { formatAge } from '@/utils/format-time';
 interface TripAlertBannerProps {
   /** The rest of the trip. */
   legs: Leg[];
+  /** The lines of the alert's text that show until the banner is expanded. */
+  collapsedLineCount: number;
 }
 
 function formatTitle(network: Network, { severity, lineIds }: Alert): string {
@@ -21,8 +23,8 @@ function formatTitle(network: Network, { severity, lineIds }: Alert): string {
   return lineIds.length === 0 ? label : `${label} · ${formatLineNames(network, lineIds)}`;
 }
 
-/** Shows the operator's most severe alert for `legs`, and the others on request. */
-export function TripAlertBanner({ legs }: TripAlertBannerProps): ReactElement | null {
+/** Shows the start of the operator's most severe alert for `legs`. A press shows every alert in full. */
+export function TripAlertBanner({ legs, collapsedLineCount }: TripAlertBannerProps): ReactElement | null {
   const network = useNetwork();
   const currentTime = useCurrentTime();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -33,20 +35,21 @@ export function TripAlertBanner({ legs }: TripAlertBannerProps): ReactElement | 
   const ageMs = currentTime - (status.observationTime ?? currentTime);
   const ageNote = status.kind === 'live' ? '' : ` (Checked ${formatAge(ageMs)})`;
   const visibleAlerts = isExpanded ? alerts : alerts.slice(0, 1);
-  const toggleAction = {
-    label: isExpanded ? 'Show fewer alerts' : `Show ${formatCount(alerts.length - 1, 'more alert')}`,
-    onPress: () => setIsExpanded(!isExpanded),
-  };
+  const hiddenCount = alerts.length - visibleAlerts.length;
+  const countNote = hiddenCount === 0 ? '' : ` · ${formatCount(hiddenCount, 'more alert')}`;
   return (
     <View style={styles.list}>
       {visibleAlerts.map(alert => (
-        <NoticeBanner
+        <NoticeButton
           key={alert.id}
           tone={SEVERITY_DISPLAY[alert.severity].tone}
           icon={SEVERITY_DISPLAY[alert.severity].icon}
-          title={formatTitle(network, alert)}
+          title={formatTitle(network, alert) + countNote}
           message={alert.text + ageNote}
-          action={alerts.length > 1 && alert === visibleAlerts.at(-1) ? toggleAction : undefined}
+          maxMessageLineCount={isExpanded ? undefined : collapsedLineCount}
+          trailingIcon={isExpanded ? 'chevron-up' : 'chevron-down'}
+          accessibilityHint={isExpanded ? 'Collapses the alerts' : 'Shows every alert in full'}
+          onPress={() => setIsExpanded(!isExpanded)}
         />
       ))}
     </View>

@@ -23,7 +23,7 @@ interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export type ButtonAction = Pick<ButtonProps, 'label' | 'onPress'>;
+export type ButtonAction = Pick<ButtonProps, 'label' | 'onPress' | 'isDisabled'>;
 
 export function Button({
   label,

@@ -12,16 +12,23 @@ interface CountdownProps {
   isMuted?: boolean;
   /** Puts the unit beside the number. */
   isInline?: boolean;
+  /** Replaces 0 minutes. */
+  dueText?: string;
 }
 
 /** A large number of minutes above its unit. */
-export function Countdown({ minutes, isMuted = false, isInline = false }: CountdownProps): ReactElement {
+export function Countdown({
+  minutes,
+  isMuted = false,
+  isInline = false,
+  dueText = 'Now',
+}: CountdownProps): ReactElement {
   const color = isMuted || minutes === null ? 'textMuted' : 'textDefault';
   const isDue = minutes === 0;
   return (
     <View style={isInline ? styles.row : styles.column}>
       <RollingText
-        text={isDue ? 'Now' : String(minutes ?? '–')}
+        text={isDue ? dueText : String(minutes ?? '–')}
         variant={isDue ? 'figure' : 'countdown'}
         color={color}
       />

@@ -11,24 +11,28 @@ import { LineBadge } from './LineBadge';
 const BADGE_DIAMETER = 38;
 
 interface LinePickerProps {
-  lineId: string | undefined;
-  onChange: (lineId: string) => void;
+  /** Defaults to every line. */
+  lineIds?: string[];
+  selectedLineId: string | undefined;
+  onSelect: (lineId: string) => void;
+  /** Called for a press on the selected line. */
+  onDeselect?: () => void;
 }
 
-export function LinePicker({ lineId, onChange }: LinePickerProps): ReactElement {
+export function LinePicker({ lineIds, selectedLineId, onSelect, onDeselect }: LinePickerProps): ReactElement {
   const network = useNetwork();
   const styles = useThemedStyles(themedStyles);
   return (
     <View accessibilityRole="radiogroup" accessibilityLabel="Line" style={styles.picker}>
-      {network.lines.map(({ id }) => (
+      {(lineIds ?? network.lines.map(line => line.id)).map(id => (
         <AppPressable
           key={id}
           accessibilityRole="radio"
           accessibilityLabel={formatLineNames(network, [id])}
-          aria-checked={id === lineId}
+          aria-checked={id === selectedLineId}
           haptic="selection"
-          onPress={() => onChange(id)}
-          style={[styles.ring, id === lineId && styles.selectedRing]}
+          onPress={() => (id === selectedLineId ? onDeselect?.() : onSelect(id))}
+          style={[styles.ring, id === selectedLineId && styles.selectedRing]}
         >
           <LineBadge lineId={id} diameter={BADGE_DIAMETER} />
         </AppPressable>

@@ -26,10 +26,10 @@ export function NoticeBanner({ tone, icon, title, message, action }: NoticeBanne
   const { colors } = useTheme();
   const { foreground, background } = TONE_TOKENS[tone];
   return (
-    <View style={[styles.banner, { backgroundColor: colors[background] }, action && styles.bannerWithAction]}>
+    <View style={[noticeStyles.banner, { backgroundColor: colors[background] }, action && styles.bannerWithAction]}>
       <Icon name={icon ?? DEFAULT_ICONS[tone]} color={foreground} />
-      <View style={styles.content}>
-        <View accessible style={styles.text}>
+      <View style={noticeStyles.content}>
+        <View accessible style={noticeStyles.text}>
           {title !== undefined && <AppText variant="option">{title}</AppText>}
           {message !== undefined && <AppText variant="metadata">{message}</AppText>}
         </View>
@@ -46,7 +46,7 @@ export function NoticeBanner({ tone, icon, title, message, action }: NoticeBanne
   );
 }
 
-const styles = StyleSheet.create({
+export const noticeStyles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
     gap: SPACING.md,
@@ -54,9 +54,12 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     borderRadius: RADII.summary,
   },
-  // The action's touch target already extends below its label.
-  bannerWithAction: { paddingBottom: 0 },
   content: { flex: 1 },
   text: { gap: 2 },
+});
+
+const styles = StyleSheet.create({
+  // The action's touch target already extends below its label.
+  bannerWithAction: { paddingBottom: 0 },
   action: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

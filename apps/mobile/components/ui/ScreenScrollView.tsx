@@ -17,6 +17,6 @@ export function ScreenScrollView({
 }
 
 export const screenStyles = StyleSheet.create({
-  /** Also the `contentContainerStyle` of a screen's FlashList. */
+  /** Also the `contentContainerStyle` of a screen's AppList. */
   content: { paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.xxl },
 });

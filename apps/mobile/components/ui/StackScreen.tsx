@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SCREEN_GUTTER, SPACING } from '@/constants/theme';
+import { MAX_HEADER_FONT_SCALE, SCREEN_GUTTER, SPACING } from '@/constants/theme';
 import { createThemedStyles, useThemedStyles } from '@/hooks/useThemedStyles';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -42,11 +42,21 @@ export function StackScreen({
         />
         <View style={styles.titles}>
           {overline !== undefined && (
-            <AppText variant="metadata" color="textMuted" numberOfLines={2}>
+            <AppText
+              variant="metadata"
+              color="textMuted"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            >
               {overline}
             </AppText>
           )}
-          <AppText variant="screenTitle" accessibilityRole="header" numberOfLines={3}>
+          <AppText
+            variant="screenTitle"
+            accessibilityRole="header"
+            numberOfLines={3}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             {title}
           </AppText>
         </View>

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MIN_TOUCH_TARGET, SCREEN_GUTTER, SPACING } from '@/constants/theme';
+import { MAX_HEADER_FONT_SCALE, MIN_TOUCH_TARGET, SCREEN_GUTTER, SPACING } from '@/constants/theme';
 import { AppText } from './AppText';
 import { ScreenFrame } from './ScreenFrame';
 
@@ -15,7 +15,7 @@ export function TabScreen({ title, headerAccessory, children }: TabScreenProps):
   return (
     <ScreenFrame>
       <View style={styles.header}>
-        <AppText variant="tabTitle" accessibilityRole="header">
+        <AppText variant="tabTitle" accessibilityRole="header" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
           {title}
         </AppText>
         {headerAccessory}

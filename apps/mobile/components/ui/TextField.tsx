@@ -1,9 +1,10 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View, type TextInputProps } from 'react-native';
+import type { ReactElement } from 'react';
+import { View, type TextInputProps } from 'react-native';
 import { SPACING } from '@/constants/theme';
 import { createThemedStyles, useThemedStyles } from '@/hooks/useThemedStyles';
 import { AppText } from './AppText';
 import { AppTextInput } from './AppTextInput';
+import { ErrorText } from './ErrorText';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -15,11 +16,6 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 export function TextField({ label, counter, error, ...inputProps }: TextFieldProps): ReactElement {
   const styles = useThemedStyles(themedStyles);
   const hasError = error !== undefined;
-
-  // iOS has no live regions.
-  useEffect(() => {
-    if (error !== undefined) AccessibilityInfo.announceForAccessibility(error);
-  }, [error]);
 
   return (
     <View style={styles.field}>
@@ -39,11 +35,7 @@ export function TextField({ label, counter, error, ...inputProps }: TextFieldPro
         style={[styles.input, hasError && styles.invalidInput]}
         {...inputProps}
       />
-      {hasError && (
-        <AppText variant="metadata" color="statusCritical">
-          {error}
-        </AppText>
-      )}
+      {hasError && <ErrorText message={error} />}
     </View>
   );
 }
