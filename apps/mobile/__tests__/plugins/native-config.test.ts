@@ -65,3 +65,10 @@ it('entitles the iOS app to time-sensitive notifications', () => {
 it('permits the background task on iOS', () => {
   expect(ios.infoPlist.UIBackgroundModes).toContain('processing');
 });
+
+it('permits plain HTTP on iOS to the local network only, where the development server runs', () => {
+  expect(ios.infoPlist.NSAppTransportSecurity).toEqual({
+    NSAllowsArbitraryLoads: false,
+    NSAllowsLocalNetworking: true,
+  });
+});
