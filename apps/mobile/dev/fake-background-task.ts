@@ -1,6 +1,6 @@
 import type { BackgroundTask } from '@/services/background/background-task';
 
-export interface FakeBackgroundTask extends BackgroundTask {
+interface FakeBackgroundTask extends BackgroundTask {
   isEnabled: boolean;
   /** Runs the task as the operating system would: only while it is enabled. */
   runTask: () => Promise<void>;

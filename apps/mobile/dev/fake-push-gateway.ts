@@ -11,7 +11,7 @@ type PendingNotification = LocalNotification & { triggerTime: number };
  * Stands in for the operating system's notification service. Like that service it outlives the app: to simulate a
  * restart, pass the same instance to a new app.
  */
-export interface FakePushGateway extends PushGateway {
+interface FakePushGateway extends PushGateway {
   /** Assign to simulate a change in the system settings. While `undetermined`, a request is granted. */
   permissionStatus: PermissionStatus;
   pushToken: string | null;

@@ -1,20 +1,19 @@
-import type { QueryClient } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand/vanilla';
 import { createDeviceStatusStore, type DeviceStatus, type WatchDeviceStatus } from '@/stores/device-status-store';
-import { createFavoritesStore, type FavoritesState } from '@/stores/favorites-store';
+import { createFavoritesStore } from '@/stores/favorites-store';
 import { createScreenRequestStore, type ScreenRequestState } from '@/stores/screen-request-store';
-import { createSettingsStore, type SettingsState } from '@/stores/settings-store';
-import { createApiClient, type ApiClient } from './api/api-client';
-import type { Queries } from './api/queries';
-import { createServerClock, type ServerClock } from './api/server-clock';
+import { createSettingsStore } from '@/stores/settings-store';
+import { createApiClient } from './api/api-client';
+import { createServerClock } from './api/server-clock';
 import { createServerData } from './api/server-data';
+import type { BaseServices } from './base-services';
 import type { ErrorReporter } from './monitoring/error-reporter';
 import type { PushGateway } from './notifications/push-gateway';
 import type { KeyValueStorage } from './storage/key-value-storage';
-import { monitorStorage, type MonitoredStorage } from './storage/monitored-storage';
+import { monitorStorage } from './storage/monitored-storage';
 import { createTrackingServices, type TrackingServices } from './tracking/create-tracking-services';
 
-export interface ServiceDependencies {
+interface ServiceDependencies {
   apiUrl: string;
   storage: KeyValueStorage;
   errorReporter: ErrorReporter;
@@ -24,19 +23,10 @@ export interface ServiceDependencies {
 }
 
 /** The state and the I/O of one app instance. Nothing here needs a screen, so background code uses it too. */
-export interface Services extends TrackingServices {
-  api: ApiClient;
-  clock: ServerClock;
-  errorReporter: ErrorReporter;
-  pushGateway: PushGateway;
-  queries: Queries;
-  queryClient: QueryClient;
+export interface Services extends BaseServices, TrackingServices {
   refreshQueries: () => Promise<void>;
-  riderStorage: MonitoredStorage;
   deviceStatusStore: StoreApi<DeviceStatus>;
-  favoritesStore: StoreApi<FavoritesState>;
   screenRequestStore: StoreApi<ScreenRequestState>;
-  settingsStore: StoreApi<SettingsState>;
   /** Resolves once the stored state is loaded or has failed to load. Never rejects. */
   hydration: Promise<void>;
 }
@@ -64,7 +54,7 @@ export function createServices(dependencies: ServiceDependencies): Services {
     favoritesStore,
     settingsStore,
   };
-  const trackingServices = createTrackingServices({ ...baseServices, storage });
+  const trackingServices = createTrackingServices(baseServices, storage);
 
   deviceStatusStore.subscribe((status, previousStatus) => {
     if (status.isOnline && !previousStatus.isOnline) void serverData.refreshQueries();

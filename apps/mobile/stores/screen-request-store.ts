@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-export type RequestableScreen = 'Home' | 'Alerts' | 'TripTracker';
+type RequestableScreen = 'Home' | 'Alerts' | 'TripTracker';
 
 /** Lets code outside React open a screen. A request waits here until the navigator is ready, as on a cold start. */
 export interface ScreenRequestState {

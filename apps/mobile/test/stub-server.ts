@@ -52,8 +52,6 @@ export interface StubServer extends StubState {
   url: string;
   /** Lists the requests to `endpoint`, such as '/devices', oldest first. */
   listRequests(endpoint: string): StubRequest[];
-  /** Makes the train stand at its next station, and moves `time` to its arrival. */
-  arriveTrain(trainId: string): void;
   /** Makes the train depart its next station, and moves `time` to its departure. */
   advanceTrain(trainId: string): void;
   close(): Promise<void>;
@@ -111,11 +109,11 @@ function createStubApp(state: StubState, requests: StubRequest[]) {
   return app;
 }
 
-function updateTrain(state: StubState, trainId: string, getChanges: (train: TrainPosition) => Partial<TrainPosition>) {
+function advanceTrain(state: StubState, trainId: string) {
   const train = state.trains.find(candidate => candidate.trainId === trainId);
   if (!train) throw new Error(`The stub has no train with trainId '${trainId}'`);
   state.time = Math.max(state.time, Date.parse(train.observedAt) + Math.max(train.secondsToNext, 1) * SECOND_MS);
-  const updatedTrain = { ...train, ...getChanges(train), observedAt: formatIsoTime(state.time) };
+  const updatedTrain = { ...train, ...getDepartureChanges(train), observedAt: formatIsoTime(state.time) };
   state.trains = state.trains.map(candidate => (candidate === train ? updatedTrain : candidate));
 }
 
@@ -135,8 +133,7 @@ export async function startStubServer(initialState: Partial<StubState> = {}): Pr
   return Object.assign(state, {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     listRequests: (endpoint: string) => requests.filter(request => request.url.startsWith(endpoint)),
-    arriveTrain: (trainId: string) => updateTrain(state, trainId, () => ({ secondsToNext: 0 })),
-    advanceTrain: (trainId: string) => updateTrain(state, trainId, getDepartureChanges),
+    advanceTrain: (trainId: string) => advanceTrain(state, trainId),
     close: async () => {
       server.close();
       server.closeAllConnections();

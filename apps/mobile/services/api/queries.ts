@@ -2,7 +2,7 @@ import {
   buildNetwork,
   buildSchedule,
   EMPTY_SCHEDULE,
-  findStationGroup,
+  getStationGroupId,
   HOUR_MS,
   MINUTE_MS,
   SECOND_MS,
@@ -101,7 +101,7 @@ export function createQueries({ api, cache, shouldCacheArrivals }: QueriesOption
     outages: { queryKey: ['live', 'outages'], queryFn: loadOutages, staleTime: SLOW_DATA_LIFETIME_MS },
     alerts: { queryKey: ['live', 'alerts'], queryFn: loadAlerts, staleTime: SLOW_DATA_LIFETIME_MS },
     getArrivalsQuery: (network, stationId) => {
-      const groupId = findStationGroup(network, stationId)?.id ?? stationId;
+      const groupId = getStationGroupId(network, stationId);
       return {
         queryKey: ['live', 'arrivals', groupId],
         queryFn: () => loadArrivals(network, groupId),

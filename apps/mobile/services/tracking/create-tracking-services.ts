@@ -1,34 +1,14 @@
 import { EMPTY_SCHEDULE, isSessionActive, type RiderContext, type Schedule } from '@pylon/core';
-import type { QueryClient } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand/vanilla';
-import type { ApiClient } from '@/services/api/api-client';
-import type { Queries } from '@/services/api/queries';
-import type { ServerClock } from '@/services/api/server-clock';
-import type { ErrorReporter } from '@/services/monitoring/error-reporter';
+import type { BaseServices } from '@/services/base-services';
 import { createDeviceRegistrar, type DeviceRegistrar } from '@/services/notifications/device-registration';
 import { createFavoriteAlertNotifier } from '@/services/notifications/favorite-alert-notifier';
 import { createNotifier } from '@/services/notifications/notifier';
-import type { PushGateway } from '@/services/notifications/push-gateway';
 import type { KeyValueStorage } from '@/services/storage/key-value-storage';
-import type { FavoritesState } from '@/stores/favorites-store';
 import { createPermissionStore, type PermissionState } from '@/stores/permission-store';
 import { createSessionStore, type SessionStoreState } from '@/stores/session-store';
-import type { SettingsState } from '@/stores/settings-store';
 import { checkIncidents } from './incident-check';
 import { createTracker, type Tracker } from './tracker';
-
-interface TrackingServicesOptions {
-  api: ApiClient;
-  clock: ServerClock;
-  errorReporter: ErrorReporter;
-  pushGateway: PushGateway;
-  queries: Queries;
-  queryClient: QueryClient;
-  storage: KeyValueStorage;
-  riderStorage: KeyValueStorage;
-  favoritesStore: StoreApi<FavoritesState>;
-  settingsStore: StoreApi<SettingsState>;
-}
 
 export interface TrackingServices extends DeviceRegistrar {
   permissionStore: StoreApi<PermissionState>;
@@ -43,9 +23,8 @@ export interface TrackingServices extends DeviceRegistrar {
   checkIncidents: () => Promise<void>;
 }
 
-export function createTrackingServices(options: TrackingServicesOptions): TrackingServices {
-  const { api, clock, errorReporter, pushGateway, queries, queryClient, storage, riderStorage, settingsStore } =
-    options;
+export function createTrackingServices(services: BaseServices, storage: KeyValueStorage): TrackingServices {
+  const { api, clock, errorReporter, pushGateway, queries, queryClient, riderStorage, settingsStore } = services;
   const permissionStore = createPermissionStore(pushGateway);
   const sessionStore = createSessionStore(riderStorage);
   const notifier = createNotifier(pushGateway, clock, errorReporter);
@@ -79,7 +58,7 @@ export function createTrackingServices(options: TrackingServicesOptions): Tracki
     canNotify,
     findActiveSessionId,
     loadContext,
-    checkIncidents: () => checkIncidents({ ...options, sessionStore, tracker, loadContext, notifyFavoriteAlerts }),
+    checkIncidents: () => checkIncidents({ ...services, sessionStore, tracker, loadContext, notifyFavoriteAlerts }),
     syncRegistration,
   };
 }

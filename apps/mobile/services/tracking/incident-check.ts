@@ -2,17 +2,14 @@ import { listFavoritesInAlertWindow, needsLiveData, type RiderContext } from '@p
 import type { QueryClient } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Snapshot } from '@/services/api/api-client';
-import type { ApiQuery, Queries } from '@/services/api/queries';
+import type { ApiQuery } from '@/services/api/queries';
+import type { BaseServices } from '@/services/base-services';
 import type { FavoriteAlertNotifier } from '@/services/notifications/favorite-alert-notifier';
-import type { FavoritesState } from '@/stores/favorites-store';
 import type { SessionStoreState } from '@/stores/session-store';
 import { ignoreError } from '@/utils/ignore-error';
 import type { Tracker } from './tracker';
 
-interface IncidentCheckOptions extends FavoriteAlertNotifier {
-  queries: Queries;
-  queryClient: QueryClient;
-  favoritesStore: StoreApi<FavoritesState>;
+interface IncidentCheckOptions extends BaseServices, FavoriteAlertNotifier {
   sessionStore: StoreApi<SessionStoreState>;
   tracker: Tracker;
   loadContext: () => Promise<RiderContext>;
