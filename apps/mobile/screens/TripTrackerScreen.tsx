@@ -12,6 +12,7 @@ import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { SPACING } from '@/constants/theme';
 import { useDependencies } from '@/hooks/useDependencies';
+import { useHasLargeText } from '@/hooks/useFontScale';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useOptionalNetwork } from '@/hooks/useStaticData';
 import { useSession } from '@/hooks/useStores';
@@ -25,6 +26,8 @@ export function TripTrackerScreen({ navigation }: StackScreenProps<'TripTracker'
   const [isCorrecting, setIsCorrecting] = useState(false);
   const network = useOptionalNetwork();
   const refreshControl = useRefreshControl(tracker.refreshSession);
+  // With large text the buttons stack, and a fixed footer would cover a quarter of a small phone.
+  const isFooterFixed = !useHasLargeText();
   const session = storedSession ?? closedSession;
 
   function closeTrip(): void {
@@ -73,18 +76,18 @@ export function TripTrackerScreen({ navigation }: StackScreenProps<'TripTracker'
     isDisabled: pendingAction !== null,
     onPress: () => setIsCorrecting(true),
   };
+  const footer =
+    session.state === 'arrived' ? (
+      <Button label="Back to Home" onPress={closeTrip} />
+    ) : (
+      <ButtonRow actions={isActive ? [correctAction, stopAction] : [stopAction]} />
+    );
 
   return (
     <StackScreen
       overline={network && `From ${getStationName(network, originId)}`}
       title={network ? `To ${getStationName(network, destinationId)}` : 'Your trip'}
-      footer={
-        session.state === 'arrived' ? (
-          <Button label="Back to Home" onPress={closeTrip} />
-        ) : (
-          <ButtonRow actions={isActive ? [correctAction, stopAction] : [stopAction]} />
-        )
-      }
+      footer={isFooterFixed && footer}
     >
       <NetworkGate>
         <ScreenScrollView testID="trip-tracker" refreshControl={refreshControl} contentContainerStyle={styles.content}>
@@ -94,6 +97,7 @@ export function TripTrackerScreen({ navigation }: StackScreenProps<'TripTracker'
             onChooseTrain={openChooseTrain}
             onOpenSettings={() => navigation.navigate('Settings')}
           />
+          {!isFooterFixed && footer}
         </ScreenScrollView>
       </NetworkGate>
       <CorrectionSheet

@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@pylon/core';
 import { buildAlert, buildOutage, getTestTime } from '@pylon/core/test/builders';
 import { buildTestTimetable } from '@pylon/core/test/timetable-builder';
-import { screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { AccessibilityInfo, Dimensions } from 'react-native';
 import * as countdownHook from '@/hooks/useTripCountdown';
 import { openTripTracker } from '@/test/open-trip-tracker';
 import { pressButton, renderApp } from '@/test/render-app';
@@ -256,6 +256,18 @@ it.each([
 
   expect(await screen.findByLabelText('Plan a trip')).toBeOnTheScreen();
   await waitFor(() => expect(screen.queryByLabelText(/^Tracked trip/)).not.toBeOnTheScreen());
+});
+
+it('scrolls its buttons with the stops at 200% text', async () => {
+  const window = Dimensions.get('window');
+  await openTripTracker(5);
+
+  act(() => Dimensions.set({ window: { ...window, fontScale: 1 } }));
+  expect(within(screen.getByTestId('trip-tracker')).queryByLabelText('Stop tracking')).toBeNull();
+  act(() => Dimensions.set({ window: { ...window, fontScale: 2 } }));
+
+  expect(within(screen.getByTestId('trip-tracker')).getByLabelText('Stop tracking')).toBeOnTheScreen();
+  act(() => Dimensions.set({ window }));
 });
 
 it('opens when a tap on a trip notification launches the app', async () => {

@@ -1,6 +1,6 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@pylon/core';
+import { DAY_MS, formatClockTime, HOUR_MS, MINUTE_MS } from '@pylon/core';
 import { TEST_TIME } from '@pylon/core/test/builders';
-import { formatAge, formatClockTime, formatDay, formatDayAndTime } from '@/utils/format-time';
+import { formatAge, formatDay, formatDayAndTime } from '@/utils/format-time';
 
 describe('formatClockTime', () => {
   it.each([

@@ -12,7 +12,7 @@ interface LastTrainNoticeProps {
 /** Names the last train late in the day, until the list reaches it and its row carries the mark. */
 export function LastTrainNotice({ legs, listedDepartures }: LastTrainNoticeProps): ReactElement | null {
   const context = useRiderContext();
-  const { network, schedule, settings, currentTime } = context;
+  const { schedule, settings, currentTime } = context;
   const endOfService = findEndOfService({ schedule, legs, isStepFree: settings.stepFreeOn }, currentTime);
   if (!endOfService || listedDepartures.some(departure => describeLastTrain(legs, departure, context))) return null;
   return <EndOfServiceNotice endOfService={endOfService} departureTime={undefined} />;

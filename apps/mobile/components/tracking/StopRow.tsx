@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { OutageIcons } from '@/components/stations/OutageIcons';
 import { AppText } from '@/components/ui/AppText';
 import { SPACING } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/useFontScale';
 import { useNetwork } from '@/hooks/useStaticData';
 import { useTripCountdown } from '@/hooks/useTripCountdown';
 import { formatOutageSummary } from '@/utils/format-outages';
@@ -38,12 +39,18 @@ export const StopRow = memo(function StopRow(props: StopRowProps): ReactElement 
   const { stationId, arrivalTime, role, isNext, lineId, outages = [] } = props;
   const network = useNetwork();
   const minutes = useTripCountdown(arrivalTime);
+  const isStacked = useHasLargeText();
   const name = getStationName(network, stationId);
   const timeText = arrivalTime === null ? undefined : formatStopTime(arrivalTime, minutes);
   const stationOutages = listStationOutages(network, outages, stationId);
   const notes = [ROLE_CAPTIONS[role], formatOutageSummary(stationOutages)].filter(Boolean);
   const isEmphasized = isNext || role !== 'pass';
   const variant = isEmphasized ? 'bodyStrong' : 'body';
+  const timeLabel = (
+    <AppText variant={variant} color={isEmphasized ? 'textDefault' : 'textMuted'}>
+      {timeText}
+    </AppText>
+  );
 
   return (
     <View
@@ -63,15 +70,14 @@ export const StopRow = memo(function StopRow(props: StopRowProps): ReactElement 
           <AppText variant={variant}>{name}</AppText>
           <OutageIcons outages={stationOutages} />
         </View>
+        {isStacked && timeLabel}
         {role !== 'pass' && (
           <AppText variant="caption" color="textMuted">
             {notes.join(' · ')}
           </AppText>
         )}
       </View>
-      <AppText variant={variant} color={isEmphasized ? 'textDefault' : 'textMuted'}>
-        {timeText}
-      </AppText>
+      {!isStacked && timeLabel}
     </View>
   );
 });
