@@ -24,7 +24,7 @@ import { createApp } from './routes/app';
 /** The longest that the poller lock stays free. */
 const ELECTION_INTERVAL_MS = SECOND_MS;
 
-export interface ServerOptions {
+interface ServerOptions {
   config: ServerConfig;
   feed: OperatorFeed;
   clock: Clock;

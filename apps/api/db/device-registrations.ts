@@ -1,7 +1,7 @@
 import { getElement, type DeviceRegistration } from '@pylon/core';
 import type pg from 'pg';
 
-export interface RegistrationRecord extends DeviceRegistration {
+interface RegistrationRecord extends DeviceRegistration {
   deviceId: string;
   updateTime: number;
 }

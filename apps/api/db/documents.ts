@@ -11,7 +11,7 @@ interface DocumentRow {
   body: unknown;
 }
 
-export interface DocumentChanges {
+interface DocumentChanges {
   changes: SharedState;
   /** The highest revision read. */
   revision: number;

@@ -6,7 +6,7 @@ import { withConnection } from './connection';
 /** The build copies this directory next to the bundle. */
 export const MIGRATIONS_DIRECTORY = path.join(import.meta.dirname, 'migrations');
 
-/** Applies the pending migrations. Replicas that start together take turns. */
+/** Applies the pending migrations. An advisory lock serializes the replicas that start together. */
 export async function applyMigrations(databaseUrl: string, logger: Logger): Promise<void> {
   const migrations = await withConnection(databaseUrl, client =>
     runner({

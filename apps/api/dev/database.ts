@@ -4,18 +4,18 @@ import { parseServerConfig } from '../config/config';
 import { withConnection } from '../db/connection';
 import { loadDevelopmentEnvironment } from './environment';
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   url: string;
   drop: () => Promise<void>;
 }
 
-export function getServerUrl(): string {
+export function getDatabaseServerUrl(): string {
   return parseServerConfig(loadDevelopmentEnvironment()).databaseUrl;
 }
 
 /** Creates the database `name` on the server in `DATABASE_URL` unless it exists, and returns its URL. */
 export async function ensureDatabase(name: string): Promise<string> {
-  const serverUrl = getServerUrl();
+  const serverUrl = getDatabaseServerUrl();
   await withConnection(serverUrl, async client => {
     const { rowCount } = await client.query('SELECT 1 FROM pg_database WHERE datname = $1', [name]);
     if (rowCount === 0) await client.query(`CREATE DATABASE ${pg.escapeIdentifier(name)}`);
@@ -32,7 +32,7 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
     url: await ensureDatabase(name),
     async drop() {
       const sql = `DROP DATABASE ${pg.escapeIdentifier(name)} WITH (FORCE)`;
-      await withConnection(getServerUrl(), client => client.query(sql));
+      await withConnection(getDatabaseServerUrl(), client => client.query(sql));
     },
   };
 }

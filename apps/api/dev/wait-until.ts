@@ -3,7 +3,7 @@ import { formatIsoTime } from '@pylon/core';
 
 const RETRY_INTERVAL_MS = 20;
 
-/** Generous, because a loaded machine can take this long to import the real GTFS feed. */
+/** A loaded machine can take this long to import the real GTFS feed. */
 const TIMEOUT_MS = 60_000;
 
 /** Resolves once `isMet` returns true. Rejects, naming `description`, if that takes too long. */

@@ -11,7 +11,7 @@ const MIN_STATION_STOP_SHARE = 0.15;
 const MIN_BRANCH_TRIP_SHARE = 0.1;
 
 /** The stations at which some trips call, whatever their timing. */
-export interface StopSequence {
+interface StopSequence {
   lineId: string;
   direction: Direction;
   stationIds: string[];

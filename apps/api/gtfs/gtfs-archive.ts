@@ -24,7 +24,7 @@ export interface GtfsArchive {
 }
 
 /** `rowSchema` has one key per column and receives an empty field as undefined. */
-export interface GtfsTable<RowSchema extends z.ZodObject> {
+interface GtfsTable<RowSchema extends z.ZodObject> {
   fileName: string;
   isRequired: boolean;
   rowSchema: RowSchema;

@@ -3,13 +3,11 @@ import type { Logger } from 'pino';
 import type { GtfsDataset } from '../gtfs/gtfs-dataset';
 import { getServiceDate } from '../gtfs/service-day';
 import { LINE_IDS } from '../gtfs/wmata-ids';
+import type { PollOutcome } from './poll-loop';
 import type { StateStore } from './state-store';
 
 /** WMATA publishes GTFS overnight and without the previous day, whose last trips end at about 03:15. */
 const MAX_SERVICE_PAST_MIDNIGHT_MS = 4 * HOUR_MS;
-
-/** `postponed` is a valid response that cannot be used yet. */
-export type PollOutcome = 'applied' | 'postponed';
 
 function coversDate(gtfs: GtfsDataset, date: string): boolean {
   return date in gtfs.serviceIdsByDate;

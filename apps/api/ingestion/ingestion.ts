@@ -6,7 +6,8 @@ import type { FeedResponse, OperatorFeed } from '../feeds/operator-feed';
 import { deriveAlert } from '../incidents/derive-alert';
 import type { FeedMetrics } from '../monitoring/feed-metrics';
 import { createForecastPublisher } from './forecast-publisher';
-import { applyGtfs, type PollOutcome } from './gtfs-update';
+import { applyGtfs } from './gtfs-update';
+import type { PollOutcome } from './poll-loop';
 import type { StateStore } from './state-store';
 
 export interface IngestionOptions {

@@ -1,5 +1,4 @@
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@pylon/core';
-import { FeedHttpError } from '../feeds/feed-http-error';
 import type { FeedName } from '../feeds/feed-source';
 
 /** Each feed comes after those that it depends on. */
@@ -12,7 +11,7 @@ export const FEED_NAMES: FeedName[] = [
   'elevator-incidents',
 ];
 
-interface FeedSchedule {
+export interface FeedSchedule {
   /** The delay between the end of a successful poll and the next one. */
   intervalMs: number;
   /** For a daily feed, the delay after its first failure. Other feeds retry at `intervalMs`. */
@@ -33,20 +32,3 @@ export const POLL_SCHEDULE: PollSchedule = {
   incidents: { intervalMs: 30 * SECOND_MS },
   'elevator-incidents': { intervalMs: MINUTE_MS },
 };
-
-/** Bounds how long riders stay without live data after WMATA accepts requests again. */
-const MAX_BACKOFF_MS = 5 * MINUTE_MS;
-
-/** An invalid key, the daily quota and the per-second limit. */
-const REFUSAL_STATUSES = [401, 403, 429];
-
-/** Returns the delay after `failureCount` consecutive failures, the last of which was `error`. */
-export function getRetryDelayMs(schedule: FeedSchedule, failureCount: number, error: unknown): number {
-  const { intervalMs, retryDelayMs } = schedule;
-  const isRefusal = error instanceof FeedHttpError && REFUSAL_STATUSES.includes(error.status);
-  if (!isRefusal && !retryDelayMs) return intervalMs;
-
-  const backoffMs = (retryDelayMs ?? 2 * intervalMs) * 2 ** (failureCount - 1);
-  const requestedDelayMs = isRefusal ? (error.retryAfterMs ?? 0) : 0;
-  return Math.min(Math.max(backoffMs, requestedDelayMs), MAX_BACKOFF_MS);
-}

@@ -1,12 +1,9 @@
-import { MINUTE_MS } from '@pylon/core';
 import type { FeedName } from '../feeds/feed-source';
-import { startTaskLoop, type TaskLoop } from '../task-loop';
+import type { TaskLoop } from '../task-loop';
 import { createIngestion, type IngestionOptions } from './ingestion';
-import { FEED_NAMES, getRetryDelayMs, type PollSchedule } from './poll-schedule';
+import { startPollLoop, type PollOutcome } from './poll-loop';
+import { FEED_NAMES, type PollSchedule } from './poll-schedule';
 import type { SharedState } from './state-store';
-
-/** A postponed GTFS feed can be imported from 04:00, and the first trains leave at 05:00. */
-const MAX_POSTPONEMENT_MS = 30 * MINUTE_MS;
 
 export interface Poller {
   /** Publishes the learned travel times, and discards the results of the requests in flight. */
@@ -34,28 +31,21 @@ export function startPoller(schedule: PollSchedule, options: IngestionOptions): 
 
   const ingestion = createIngestion({ ...options, store: { getState: store.getState, updateState } });
 
-  function startPollLoop(feedName: FeedName): TaskLoop {
-    let failureCount = 0;
-    return startTaskLoop(async () => {
+  function startFeedLoop(feedName: FeedName): TaskLoop {
+    function pollFeed(): Promise<PollOutcome> {
       metrics.recordRequest(feedName);
-      try {
-        const outcome = await ingestion.pollFeed(feedName);
-        failureCount = 0;
-        const { intervalMs } = schedule[feedName];
-        return outcome === 'postponed' ? Math.min(intervalMs, MAX_POSTPONEMENT_MS) : intervalMs;
-      } catch (error) {
-        failureCount += 1;
-        const retryDelayMs = getRetryDelayMs(schedule[feedName], failureCount, error);
-        metrics.recordError(feedName, error);
-        logger.warn({ feed: feedName, failureCount, retryDelayMs, err: error }, 'Poll failed');
-        return retryDelayMs;
-      }
+      return ingestion.pollFeed(feedName);
+    }
+
+    return startPollLoop(schedule[feedName], pollFeed, ({ error, failureCount, retryDelayMs }) => {
+      metrics.recordError(feedName, error);
+      logger.warn({ feed: feedName, failureCount, retryDelayMs, err: error }, 'Poll failed');
     });
   }
 
   function startPendingLoops(): void {
     for (const name of FEED_NAMES) {
-      if (!loops.has(name) && hasPrerequisites(name, store.getState())) loops.set(name, startPollLoop(name));
+      if (!loops.has(name) && hasPrerequisites(name, store.getState())) loops.set(name, startFeedLoop(name));
     }
   }
 

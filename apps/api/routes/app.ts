@@ -31,7 +31,7 @@ const setSecurityHeaders = helmet({
   xXssProtection: false,
 });
 
-export interface AppOptions {
+interface AppOptions {
   config: Pick<ServerConfig, 'trustProxy' | 'rateLimitPerMinute'>;
   findSnapshot: SnapshotReader;
   isReceivingUpdates: () => boolean;

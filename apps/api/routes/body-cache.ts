@@ -11,7 +11,7 @@ export interface EncodedBody {
   etag: string;
 }
 
-export interface BodyCache {
+interface BodyCache {
   /** Calls `buildValue` once for each `source` and `key`. The bodies of a source are freed with it. */
   getBody(source: object, key: string, buildValue: () => unknown): EncodedBody;
 }

@@ -6,8 +6,9 @@ import { parseOutages } from '../feeds/parse-outages';
 import { parseTrainPositions } from '../feeds/parse-train-positions';
 import { parseTripUpdates } from '../feeds/parse-trip-updates';
 import { writeRecordedResponse } from '../feeds/recording';
-import { getRetryDelayMs, type PollSchedule } from '../ingestion/poll-schedule';
-import { startTaskLoop, type TaskLoop } from '../task-loop';
+import { startPollLoop, type PollOutcome } from '../ingestion/poll-loop';
+import type { PollSchedule } from '../ingestion/poll-schedule';
+import type { TaskLoop } from '../task-loop';
 
 interface FeedRecorderOptions {
   source: FeedSource;
@@ -59,18 +60,12 @@ function startRecordingLoop(
   validateBody: (body: Buffer, fetchTime: number) => unknown,
   { source, outputDirectory, schedule, onError }: FeedRecorderOptions
 ): TaskLoop {
-  let failureCount = 0;
-  return startTaskLoop(async () => {
-    try {
-      const response = await source.readResponse(feedName);
-      validateBody(response.body, response.fetchTime);
-      await writeRecordedResponse(outputDirectory, feedName, response);
-      failureCount = 0;
-      return schedule[feedName].intervalMs;
-    } catch (error) {
-      failureCount += 1;
-      onError(error);
-      return getRetryDelayMs(schedule[feedName], failureCount, error);
-    }
-  });
+  async function recordResponse(): Promise<PollOutcome> {
+    const response = await source.readResponse(feedName);
+    validateBody(response.body, response.fetchTime);
+    await writeRecordedResponse(outputDirectory, feedName, response);
+    return 'applied';
+  }
+
+  return startPollLoop(schedule[feedName], recordResponse, ({ error }) => onError(error));
 }

@@ -1,10 +1,10 @@
 import { withConnection } from '../db/connection';
-import { getServerUrl } from '../dev/database';
+import { getDatabaseServerUrl } from '../dev/database';
 
 /** Runs before the tests, so that an unreachable PostgreSQL is one error instead of one for each test. */
 export default async function checkDatabase() {
   try {
-    await withConnection(getServerUrl(), client => client.query('SELECT 1'));
+    await withConnection(getDatabaseServerUrl(), client => client.query('SELECT 1'));
   } catch (error) {
     // Vitest would report a thrown error as "No test files found".
     console.error(String(error));

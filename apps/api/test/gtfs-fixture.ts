@@ -7,9 +7,9 @@ import { addDays, listDates } from '../gtfs/service-day';
 import { ROUTE_IDS_BY_LINE_ID } from '../gtfs/wmata-ids';
 
 /** CSV text by file name. An undefined table is left out of the zip. */
-export type GtfsTables = Record<string, string | undefined>;
+type GtfsTables = Record<string, string | undefined>;
 
-export interface FixtureTrip {
+interface FixtureTrip {
   lineId: string;
   stationIds: string[];
   direction?: 1 | 2;

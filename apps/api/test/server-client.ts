@@ -5,8 +5,6 @@ interface ServerPorts {
   metricsPort: number;
 }
 
-export type ServerClient = ReturnType<typeof createServerClient>;
-
 /** Calls a replica on loopback, whether it runs in this process or in another. */
 export function createServerClient({ port, metricsPort }: ServerPorts) {
   const url = `http://127.0.0.1:${port}`;

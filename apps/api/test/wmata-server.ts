@@ -25,7 +25,7 @@ const FEED_NAMES_BY_PATH = new Map<string | undefined, FeedName>([
   ['/gtfs/rail-gtfs-static.zip', 'gtfs'],
 ]);
 
-export interface StubResponse {
+interface StubResponse {
   status?: number;
   headers?: Record<string, string>;
   body?: string | Buffer;

@@ -3,6 +3,7 @@ import { Registry } from 'prom-client';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { FeedHttpError } from '../../feeds/feed-http-error';
 import { createOperatorFeed } from '../../feeds/feed-source';
+import { startPollLoop } from '../../ingestion/poll-loop';
 import { POLL_SCHEDULE } from '../../ingestion/poll-schedule';
 import { startPoller } from '../../ingestion/poller';
 import { createStateStore } from '../../ingestion/state-store';
@@ -56,6 +57,14 @@ describe('quota', () => {
     );
     expect(Math.max(...requestCounts)).toBeLessThanOrEqual(PER_SECOND_QUOTA);
   });
+});
+
+test('a postponed GTFS feed is polled every 30 min', async () => {
+  const pollFeed = vi.fn().mockResolvedValue('postponed');
+  const loop = startPollLoop(POLL_SCHEDULE.gtfs, pollFeed, vi.fn());
+  await vi.advanceTimersByTimeAsync(HOUR_MS);
+  await loop.stop();
+  expect(pollFeed).toHaveBeenCalledTimes(3);
 });
 
 describe('retries', () => {

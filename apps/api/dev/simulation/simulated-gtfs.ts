@@ -13,8 +13,8 @@ const FUTURE_DAY_COUNT = 10;
 
 type Platform = [stationId: string, ...directions: Direction[]];
 
-/** Each walk takes as long in reverse. */
-const STEP_FREE_WALKS: [from: Platform, to: Platform, seconds: number][] = [
+/** Each transfer takes as long in reverse. */
+const STEP_FREE_TRANSFERS: [from: Platform, to: Platform, seconds: number][] = [
   [['A01', 1], ['C01', 1, 2], 233],
   [['A01', 2], ['C01', 1, 2], 259],
   [['B01', 1], ['F01', 1, 2], 324],
@@ -38,7 +38,7 @@ export function buildSimulatedGtfs(currentTime: number): GtfsDataset {
   };
 
   const lines = buildLines(LINE_IDENTITIES, plan);
-  const transfers = STEP_FREE_WALKS.flatMap(([from, to, seconds]) => [
+  const transfers = STEP_FREE_TRANSFERS.flatMap(([from, to, seconds]) => [
     ...listTransfers(from, to, seconds),
     ...listTransfers(to, from, seconds),
   ]);
