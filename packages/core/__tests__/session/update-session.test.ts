@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { getSessionRequests, updateSession } from '../../src';
 import { getTestTime } from '../../test/builders';
 import { buildContext } from '../../test/rider-context';
-import { ORANGE_1, ORANGE_2, RED_1, RED_2, TestRide } from '../../test/test-ride';
+import { ORANGE_1, RED_1, RED_2, TestRide } from '../../test/test-ride';
 import { observeRuns } from '../../test/train-runs';
 
 const ORANGE_TRAINS_REQUEST = { lineIds: ['OR'], stationIds: [] };

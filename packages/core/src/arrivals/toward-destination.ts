@@ -13,7 +13,7 @@ export interface LegTarget {
   destinationId: string;
 }
 
-/** Every arrival of every favorite is checked on each clock tick, and a network has only a few hundred distinct runs. */
+/** Every arrival of every favorite is checked on each clock tick, and a network has a few hundred distinct runs. */
 const getRunCache = memoizeByReference<Network, Map<string, Map<string, number>>>(() => new Map());
 
 /** Maps the code of each station ahead, on either level, to the number of stops from `run.stationId`. */

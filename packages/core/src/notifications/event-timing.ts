@@ -21,11 +21,12 @@ const MAX_NOTICE_PER_STOP_MS = 100 * SECOND_MS;
 const UPDATE_TIMEOUT_MS = 90 * SECOND_MS;
 
 /** The share of the time until a predicted arrival by which a train may be early. A late prompt is useless. */
-const EARLY_RUNNING_RATIO = 0.05;
-const MAX_EARLY_RUNNING_PER_LEG_MS = MINUTE_MS;
+const EARLY_RUNNING_RATIO = 0.08;
+const MAX_EARLY_RUNNING_MS = 70 * SECOND_MS;
+const MAX_EARLY_RUNNING_AFTER_TRANSFER_MS = 3 * MINUTE_MS;
 
 /** About the error of the two predictions on which a connection depends. */
-const CONNECTION_TOLERANCE_MS = 70 * SECOND_MS;
+const CONNECTION_TOLERANCE_MS = 90 * SECOND_MS;
 
 export interface EventTiming {
   /** Whether live data shows that the event is happening now. */
@@ -57,12 +58,12 @@ export function getAlightTiming(
   const stopCount = listRemainingStops(leg).length;
   const isInRange =
     alightStopsBefore === 0 ? stopCount === 1 && eventTime <= currentTime : stopCount <= alightStopsBefore;
+  const deadline = getEarliestArrivalTime(session, legIndex) - MIN_NOTICE_MS;
+  // On the previous train, the prompt would be mistaken for that of the transfer.
+  const minTime = findTransferTiming(session, legIndex)?.arrivalTime ?? -Infinity;
   return {
     isObserved: hasBoarded(leg) && isInRange && !isStale(updateTime, currentTime),
-    fallbackTime: Math.min(
-      deferEstimate(eventTime, updateTime),
-      getEarliestArrivalTime(session, legIndex) - MIN_NOTICE_MS
-    ),
+    fallbackTime: Math.max(minTime, Math.min(deferEstimate(eventTime, updateTime), deadline)),
   };
 }
 
@@ -83,8 +84,8 @@ function estimateAlightEventTime(leg: TrackedLeg, alightStopsBefore: number): nu
 function getEarliestArrivalTime(session: TrackingSession, legIndex: number): number {
   const arrivalTime = getLegArrivalTime(getElement(session.legs, legIndex));
   const horizonMs = arrivalTime - Date.parse(session.lastUpdate);
-  const legCount = legIndex - session.currentLegIndex + 1;
-  const earlyRunningMs = Math.min(legCount * MAX_EARLY_RUNNING_PER_LEG_MS, Math.round(horizonMs * EARLY_RUNNING_RATIO));
+  const limitMs = legIndex === session.currentLegIndex ? MAX_EARLY_RUNNING_MS : MAX_EARLY_RUNNING_AFTER_TRANSFER_MS;
+  const earlyRunningMs = Math.min(limitMs, Math.round(horizonMs * EARLY_RUNNING_RATIO));
   return arrivalTime - Math.max(earlyRunningMs, getEarlierConnectionGainMs(session, legIndex));
 }
 

@@ -33,7 +33,7 @@ export function listSessionNotifications(
 
 /**
  * Compares the session's notifications with those that it scheduled earlier. The operating system delivers them
- * without running the app, so one whose trigger time has passed counts as delivered, wherever the train turns out to be.
+ * without running the app, so one whose trigger time has passed counts as delivered, wherever the train is.
  */
 export function reconcileNotifications(
   storedSession: TrackingSession,

@@ -26,7 +26,7 @@ export type SessionCorrection =
   /** The rider continues on the next train after theirs went out of service. */
   | { kind: 'rebook' };
 
-/** Applies `correction` to the session as `getTripProgress` presents it, with the responses to `getCorrectionRequests`. */
+/** Applies `correction` to the session as `getTripProgress` shows it, with responses to `getCorrectionRequests`. */
 export function correctSession(
   session: TrackingSession,
   correction: SessionCorrection,

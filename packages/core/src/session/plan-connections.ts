@@ -102,7 +102,7 @@ function listConnectingDepartures(
   );
 }
 
-/** A rider who picked no train boards the first that comes, so the session moves to an earlier one, never a later one. */
+/** A rider who picked no train boards the first that comes, so the session moves only to an earlier one. */
 export function reviseCurrentDeparture(
   session: TrackingSession,
   observation: SessionObservation,

@@ -27,7 +27,7 @@ export interface Absence {
   response: ArrivalsResponse | undefined;
 }
 
-/** Decides whether the train has finished the leg, left service or never come. One snapshot alone may be a feed fault. */
+/** Decides whether the train has finished the leg, left service or never come. One snapshot may be a feed fault. */
 export function applyAbsence(session: TrackingSession, absence: Absence, context: RiderContext): TrackingSession {
   const { snapshotTime, divertedTrain, response } = absence;
   const { currentLegIndex } = session;

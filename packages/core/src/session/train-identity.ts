@@ -22,7 +22,7 @@ export function findSameDeparture(departures: Arrival[], expected: Arrival): Arr
   );
 }
 
-/** Finds the position of the train that runs `departure`. A train that runs in the other direction is on another run. */
+/** Finds the position of the train that runs `departure`. A train in the other direction is on another run. */
 export function findLegTrain(trains: LiveTrain[], leg: TrackedLeg, departure: Arrival): LiveTrain | undefined {
   const candidates = trains.filter(train => train.direction === leg.direction);
   return findSameRun(candidates, departure) ?? candidates.find(train => isSubstitute(train, departure, leg));
