@@ -1,11 +1,9 @@
 import {
-  filterTowardDestination,
   getElement,
   HOUR_MS,
   isStale,
   listGroupStationIds,
   listScheduledArrivals,
-  mergeArrivals,
   mergeArrivalsByEndStation,
   type Arrival,
   type Network,
@@ -15,7 +13,7 @@ import { EMPTY_FORECAST, type Forecast } from './forecast';
 
 const SCHEDULED_HORIZON_MS = HOUR_MS;
 
-export interface ArrivalSources {
+interface ArrivalSources {
   forecast: Forecast;
   network: Network;
   schedule: Schedule;
@@ -24,29 +22,25 @@ export interface ArrivalSources {
 interface ArrivalsQuery {
   stationId: string;
   lineId?: string;
-  toId?: string;
 }
 
 /** Lists the live and then the scheduled trains at both levels of a station. A stale forecast leaves the timetable. */
 export function listStationArrivals(sources: ArrivalSources, query: ArrivalsQuery, currentTime: number): Arrival[] {
   const { network, schedule } = sources;
-  const { stationId, lineId, toId } = query;
+  const { stationId, lineId } = query;
   const forecast = isStale(sources.forecast.observationTime ?? 0, currentTime) ? EMPTY_FORECAST : sources.forecast;
   const stationIds = listGroupStationIds(network, stationId);
 
-  function filterArrivals(arrivals: Arrival[]): Arrival[] {
-    const lineArrivals = arrivals.filter(arrival => !lineId || arrival.lineId === lineId);
-    return toId
-      ? filterTowardDestination(network, lineArrivals, { toStationId: toId, destinationId: toId })
-      : lineArrivals;
+  function filterByLine(arrivals: Arrival[]): Arrival[] {
+    return arrivals.filter(arrival => !lineId || arrival.lineId === lineId);
   }
 
-  const live = filterArrivals(listLiveArrivals(forecast, stationIds));
-  const scheduled = filterArrivals([
+  const live = filterByLine(listLiveArrivals(forecast, stationIds));
+  const scheduled = filterByLine([
     ...listPendingArrivals(forecast, stationIds),
     ...listTimetableArrivals(forecast, schedule, stationIds, currentTime),
   ]).filter(arrival => arrival.arrivalTime < currentTime + SCHEDULED_HORIZON_MS);
-  return toId ? mergeArrivals(live, scheduled) : mergeArrivalsByEndStation(live, scheduled);
+  return mergeArrivalsByEndStation(live, scheduled);
 }
 
 function listLiveArrivals({ trains }: Forecast, stationIds: string[]): Arrival[] {

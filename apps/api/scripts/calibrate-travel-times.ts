@@ -4,6 +4,7 @@ import { getElement } from '@pylon/core';
 import type { FeedResponse, TrainReport } from '../feeds/operator-feed';
 import { requireOption, runCommand } from './command-line';
 import { fitCalibration } from './fit-calibration';
+import { FILE_OPTIONS } from './recording-options';
 import { openRecording, type Recording } from './recording-replay';
 
 const USAGE =
@@ -20,9 +21,7 @@ async function calibrateTravelTimes(): Promise<void> {
   const { values } = parseArgs({
     options: {
       'recording-directory': { type: 'string', multiple: true },
-      'gtfs-file': { type: 'string' },
-      'standard-routes-file': { type: 'string' },
-      'output-file': { type: 'string' },
+      ...FILE_OPTIONS,
     },
   });
   const recordingDirectories = requireOption(values, 'recording-directory', USAGE);

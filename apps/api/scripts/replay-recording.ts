@@ -6,6 +6,7 @@ import { stringify } from 'csv-stringify';
 import { calibrationSchema, type Calibration } from '../predictions/calibration';
 import { requireOption, runCommand } from './command-line';
 import { generatePredictionRows, PREDICTION_COLUMNS } from './prediction-rows';
+import { FILE_OPTIONS } from './recording-options';
 import { openRecording } from './recording-replay';
 
 const USAGE =
@@ -26,9 +27,7 @@ async function replayRecording(): Promise<void> {
   const { values } = parseArgs({
     options: {
       'recording-directory': { type: 'string' },
-      'gtfs-file': { type: 'string' },
-      'standard-routes-file': { type: 'string' },
-      'output-file': { type: 'string' },
+      ...FILE_OPTIONS,
       'calibration-file': { type: 'string' },
     },
   });

@@ -39,7 +39,6 @@ export type TrackedTrain = z.infer<typeof trackedTrainSchema>;
 
 /** One train's time over a segment, from its arrival at one platform to its arrival at the next. */
 const traversalSchema = z.object({ seconds: z.number(), endTime: z.number() });
-export type Traversal = z.infer<typeof traversalSchema>;
 
 export const trackingStateSchema = z.object({
   observationTime: z.number().nullable(),
