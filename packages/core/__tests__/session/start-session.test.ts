@@ -1,7 +1,9 @@
 import { expect, test } from 'vitest';
-import { getSessionRequests, type TrainSelection } from '../../src';
-import { getTestTime } from '../../test/builders';
+import { getSessionRequests, getStartRequests, startSession, type TrainSelection } from '../../src';
+import { buildTrip, getTestTime } from '../../test/builders';
+import { buildContext } from '../../test/rider-context';
 import { formatLegs } from '../../test/route-format';
+import { buildTestSchedule, getClockTime } from '../../test/schedule-builder';
 import { ORANGE_1, ORANGE_2, RED_1, TestRide } from '../../test/test-ride';
 import { listRunArrivals, listRunTrains, type TrainRun } from '../../test/train-runs';
 
@@ -97,6 +99,16 @@ test.each([
   const ride = new TestRide({ timetable: TIMETABLE, selection: PLANNED_DEPARTURE }).resumeAt(minute);
 
   expect(getSessionRequests(ride.session, ride.context).lineIds).toEqual(expected);
+});
+
+test("a departure planned for tomorrow is not bound to today's run of the same timetable trip", () => {
+  const trip = buildTrip(['OR K08 C01']);
+  const runs = [{ ...ORANGE_1, scheduledTripId: 'OR K08 D13 12:05' }];
+  const context = { ...buildContext(), schedule: buildTestSchedule(TIMETABLE, ['2026-10-28', '2026-10-29']) };
+  const selection: TrainSelection = { kind: 'planned', departureTime: getClockTime('12:05', '2026-10-29') };
+  const observation = observeRuns(runs, getStartRequests(trip, context.network), 0);
+
+  expect(startSession({ id: trip.id, trip, selection }, observation, context).etaTotal).toBe('2026-10-29T16:17:00Z');
 });
 
 test('a session that starts offline follows the timetable', () => {

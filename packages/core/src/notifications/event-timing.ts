@@ -58,7 +58,8 @@ export function getAlightTiming(
   const stopCount = listRemainingStops(leg).length;
   const isInRange =
     alightStopsBefore === 0 ? stopCount === 1 && eventTime <= currentTime : stopCount <= alightStopsBefore;
-  const deadline = getEarliestArrivalTime(session, legIndex) - MIN_NOTICE_MS;
+  const noticeMs = MIN_NOTICE_MS + Math.max(0, alightStopsBefore - 1) * MAX_NOTICE_PER_STOP_MS;
+  const deadline = getEarliestArrivalTime(session, legIndex) - noticeMs;
   // On the previous train, the prompt would be mistaken for that of the transfer.
   const minTime = findTransferTiming(session, legIndex)?.arrivalTime ?? -Infinity;
   return {

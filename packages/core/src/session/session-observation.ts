@@ -40,7 +40,11 @@ export function listObservedTrains(observation: SessionObservation): LiveTrain[]
 
 /** Returns whether the session is active and its train is due soon enough to be worth polling for. */
 export function needsLiveData(session: TrackingSession, currentTime: number): boolean {
-  return isSessionActive(session) && getLegDepartureTime(getCurrentLeg(session)) <= currentTime + POLLING_HORIZON_MS;
+  return isSessionActive(session) && isDepartureNear(session, currentTime);
+}
+
+export function isDepartureNear(session: TrackingSession, currentTime: number): boolean {
+  return getLegDepartureTime(getCurrentLeg(session)) <= currentTime + POLLING_HORIZON_MS;
 }
 
 /** Returns what to fetch for `startSession`. */

@@ -2,7 +2,7 @@ import type { RiderContext } from '../rider-context';
 import type { TrackingSession } from '../schemas/tracking-session';
 import { followTrain } from './follow-train';
 import { planConnections, reviseCurrentDeparture } from './plan-connections';
-import type { SessionObservation } from './session-observation';
+import { EMPTY_OBSERVATION, isDepartureNear, type SessionObservation } from './session-observation';
 import { deriveSessionFields, getCurrentLeg, hasExpired, isSessionActive } from './session-state';
 import { isLegComplete } from './tracked-leg';
 
@@ -26,9 +26,11 @@ export function applyObservation(
   observation: SessionObservation,
   context: RiderContext
 ): TrackingSession {
-  const advanced = advanceLegs(session, observation, context);
-  const revised = reviseCurrentDeparture(advanced, observation, context);
-  const planned = planConnections(revised, observation, context);
+  // Timetable trip ids repeat every day, so a departure planned for tomorrow would match today's train.
+  const evidence = isDepartureNear(session, context.currentTime) ? observation : EMPTY_OBSERVATION;
+  const advanced = advanceLegs(session, evidence, context);
+  const revised = reviseCurrentDeparture(advanced, evidence, context);
+  const planned = planConnections(revised, evidence, context);
   return deriveSessionFields(planned, context.currentTime);
 }
 
