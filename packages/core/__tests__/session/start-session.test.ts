@@ -5,7 +5,7 @@ import { buildContext } from '../../test/rider-context';
 import { formatLegs } from '../../test/route-format';
 import { buildTestSchedule, getClockTime } from '../../test/schedule-builder';
 import { ORANGE_1, ORANGE_2, RED_1, TestRide } from '../../test/test-ride';
-import { listRunArrivals, listRunTrains, type TrainRun } from '../../test/train-runs';
+import { listRunArrivals, listRunTrains, observeRuns, type TrainRun } from '../../test/train-runs';
 
 const TIMETABLE = { 'OR K08 D13': ['12:05', '15:00'], 'RD A15 B11': ['12:12', '15:07'] };
 const PLANNED_DEPARTURE: TrainSelection = { kind: 'planned', departureTime: getTestTime(180) };
