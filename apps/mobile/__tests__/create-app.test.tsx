@@ -6,6 +6,7 @@ import { listBoardRows, renderArrivals } from '@/test/arrivals';
 import { createMemoryStorage } from '@/test/memory-storage';
 import { openTab, pressButton, renderApp, type TestApp } from '@/test/render-app';
 import { buildFavorite, buildPrediction } from '@/test/stub-builders';
+import { startRide } from '@/test/two-leg-ride';
 import { waitForResponses } from '@/test/wait-for-responses';
 
 const LEGS = ['RD A01 B03'];
@@ -141,6 +142,18 @@ describe('storage failures', () => {
 
     expect(await screen.findByText('Work')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Load again')).not.toBeOnTheScreen();
+  });
+
+  test('retrying a failed read restores the tracked trip', async () => {
+    const app = await renderApp();
+    await startRide(app);
+    app.storage.isReadable = false;
+    await app.restart();
+
+    app.storage.isReadable = true;
+    await pressButton('Load again');
+
+    expect(await screen.findByLabelText(/^Tracked trip/)).toBeOnTheScreen();
   });
 
   test('a failed write is reported and can be retried', async () => {

@@ -1,5 +1,5 @@
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
-import { View } from 'react-native';
+import { Dimensions, View } from 'react-native';
 import { createApp } from '@/create-app';
 import type { ConfirmationRequest, DateTimeInputProps } from '@/dependencies';
 import type { TabParamList } from '@/navigation/routes';
@@ -26,6 +26,8 @@ function wrapInAsyncAct<Arguments extends unknown[]>(action: (...args: Arguments
 export async function renderApp(options: TestDeviceOptions = {}) {
   // Responses and timers update the app at any moment, as on a phone, so React must not expect them inside act().
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+  // React Native's Jest preset reports a font scale of 2, which selects the large-text layouts.
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 
   const device = await startTestDevice(options);
   const restartDevice = device.restart;
