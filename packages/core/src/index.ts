@@ -20,7 +20,7 @@ export * from './memoize';
 export * from './network/line-path';
 export * from './network/network';
 export * from './notifications/favorite-alerts';
-export type { Incidents } from './notifications/incident-notifications';
+export { getAlertNotificationId, type Incidents } from './notifications/incident-notifications';
 export type { NotificationKind, RiderNotification } from './notifications/rider-notification';
 export * from './notifications/session-notifications';
 export * from './outages/route-outages';

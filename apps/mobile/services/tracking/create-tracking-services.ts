@@ -29,7 +29,7 @@ export function createTrackingServices(services: BaseServices, storage: KeyValue
   const sessionStore = createSessionStore(riderStorage);
   const notifier = createNotifier(pushGateway, clock, errorReporter);
   const tracker = createTracker({ feed: api, notifier, sessionStore, loadContext });
-  const { notifyFavoriteAlerts } = createFavoriteAlertNotifier(riderStorage, notifier);
+  const favoriteAlertNotifier = createFavoriteAlertNotifier(riderStorage, notifier);
   const { syncRegistration } = createDeviceRegistrar({ api, storage, pushGateway, canNotify, findActiveSessionId });
 
   function canNotify(): boolean {
@@ -58,7 +58,7 @@ export function createTrackingServices(services: BaseServices, storage: KeyValue
     canNotify,
     findActiveSessionId,
     loadContext,
-    checkIncidents: () => checkIncidents({ ...services, sessionStore, tracker, loadContext, notifyFavoriteAlerts }),
+    checkIncidents: () => checkIncidents({ ...services, sessionStore, tracker, loadContext, favoriteAlertNotifier }),
     syncRegistration,
   };
 }

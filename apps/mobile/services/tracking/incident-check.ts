@@ -9,7 +9,8 @@ import type { SessionStoreState } from '@/stores/session-store';
 import { ignoreError } from '@/utils/ignore-error';
 import type { Tracker } from './tracker';
 
-interface IncidentCheckOptions extends BaseServices, FavoriteAlertNotifier {
+interface IncidentCheckOptions extends BaseServices {
+  favoriteAlertNotifier: FavoriteAlertNotifier;
   sessionStore: StoreApi<SessionStoreState>;
   tracker: Tracker;
   loadContext: () => Promise<RiderContext>;
@@ -22,7 +23,7 @@ function fetchItems<Item>(queryClient: QueryClient, query: ApiQuery<Snapshot<Ite
 
 /** Announces the new alerts and outages of the tracked trip, and the alerts of favorites inside their windows. */
 export async function checkIncidents(options: IncidentCheckOptions): Promise<void> {
-  const { queries, queryClient, favoritesStore, sessionStore, tracker, loadContext, notifyFavoriteAlerts } = options;
+  const { queries, queryClient, favoritesStore, sessionStore, tracker, loadContext, favoriteAlertNotifier } = options;
   const { session } = sessionStore.getState();
   const { favorites } = favoritesStore.getState();
   const { settings, currentTime } = await loadContext();
@@ -33,9 +34,10 @@ export async function checkIncidents(options: IncidentCheckOptions): Promise<voi
     fetchItems(queryClient, queries.alerts),
     isTraveling && settings.stepFreeOn ? fetchItems(queryClient, queries.outages) : undefined,
   ]);
-  await tracker.syncNotifications({ alerts, outages });
+  const unnotifiedAlerts = alerts && (await favoriteAlertNotifier.excludeNotifiedAlerts(alerts));
+  await tracker.syncNotifications({ alerts: unnotifiedAlerts, outages });
   if (!alerts) return;
 
   const notifiedIds = sessionStore.getState().session?.notifiedEvents ?? [];
-  await notifyFavoriteAlerts({ favorites, alerts, notifiedIds }, await loadContext());
+  await favoriteAlertNotifier.notifyFavoriteAlerts({ favorites, alerts, notifiedIds }, await loadContext());
 }

@@ -23,9 +23,13 @@ export interface Incidents {
 }
 
 /** The id depends on the alert alone, so that a tracked trip and a favorite do not both announce it. */
+export function getAlertNotificationId(alert: Alert): string {
+  return `alert:${alert.id}`;
+}
+
 export function buildAlertNotification(alert: Alert, tripName: string): RiderNotification {
   const title = `${ALERT_TITLES[alert.severity]} on ${tripName}`;
-  return { id: `alert:${alert.id}`, kind: 'alert', title, body: alert.text, triggerTime: null };
+  return { id: getAlertNotificationId(alert), kind: 'alert', title, body: alert.text, triggerTime: null };
 }
 
 /** Records, from the first response of each kind, the incidents that predate the session and so are not news. */

@@ -1,5 +1,6 @@
 import { formatIsoTime } from '@pylon/core';
-import { buildAlert, buildOutage, getTestTime } from '@pylon/core/test/builders';
+import { buildAlert, buildOutage, buildTrip, getTestTime } from '@pylon/core/test/builders';
+import { buildTestTimetable } from '@pylon/core/test/timetable-builder';
 import { buildFavorite } from '@/test/stub-builders';
 import { startTestDevice, type TestDevice, type TestDeviceOptions } from '@/test/test-device';
 import { startRide } from '@/test/two-leg-ride';
@@ -110,6 +111,20 @@ describe("a favorite's alert window", () => {
     await device.refresh();
 
     expect(listIncidentNotifications(device)).toMatchObject([{ title: 'Delay on your trip' }]);
+  });
+
+  it('announces an alert that a trip tracked hours ahead does not repeat', async () => {
+    const timetable = buildTestTimetable({ 'RD A01 B11': ['14:00'] });
+    const device = await startDeviceWithWindow('12:00', { stub: { timetable } });
+    await device.startTracking(buildTrip(['RD A01 B03']), { kind: 'planned', departureTime: getTestTime(120) });
+    device.server.alerts = [NEW_ALERT];
+    device.advanceTime(1);
+    await device.refresh();
+
+    device.advanceTime(90);
+    await device.refresh();
+
+    expect(listIncidentNotifications(device)).toMatchObject([{ title: 'Delay on Commute' }]);
   });
 
   it('announces nothing while notifications are off', async () => {
