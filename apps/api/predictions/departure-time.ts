@@ -1,5 +1,5 @@
-import { getElement, MINUTE_MS, SECOND_MS, type Direction } from '@pylon/core';
-import { findNextSegment, getPlatformId, reverseDirection, type TrackSegment } from '../tracking/track-layout';
+import { getElement, MINUTE_MS, reverseDirection, SECOND_MS, type Direction } from '@pylon/core';
+import { findNextSegment, getPlatformId, type TrackSegment } from '../tracking/track-layout';
 import type { TrackedTrain } from '../tracking/tracking-state';
 import type { Departure } from './assign-departures';
 import type { PlannedTrip } from './planned-trips';

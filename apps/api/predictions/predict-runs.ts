@@ -1,5 +1,5 @@
-import { getElement, groupBy, SECOND_MS, type StopTime } from '@pylon/core';
-import { getPlatformId, reverseDirection, type TrackSegment } from '../tracking/track-layout';
+import { getElement, groupBy, reverseDirection, SECOND_MS, type StopTime } from '@pylon/core';
+import { getPlatformId, type TrackSegment } from '../tracking/track-layout';
 import type { TrackedTrain, TrackingState } from '../tracking/tracking-state';
 import { hasFinishedRun, isInService, isParked } from '../tracking/train-status';
 import { assignDepartures, type AvailableTrain } from './assign-departures';

@@ -4,6 +4,7 @@ import {
   isStale,
   listGroupStationIds,
   listScheduledArrivals,
+  memoizeByReference,
   mergeArrivalsByEndStation,
   type Arrival,
   type Network,
@@ -12,6 +13,10 @@ import {
 import { EMPTY_FORECAST, type Forecast } from './forecast';
 
 const SCHEDULED_HORIZON_MS = HOUR_MS;
+
+const getSupersededTripIds = memoizeByReference(
+  (forecast: Forecast) => new Set<string | null>(forecast.supersededTripIds)
+);
 
 interface ArrivalSources {
   forecast: Forecast;
@@ -69,7 +74,7 @@ function listTimetableArrivals(
   stationIds: string[],
   startTime: number
 ): Arrival[] {
-  const supersededTripIds = new Set<string | null>(forecast.supersededTripIds);
+  const supersededTripIds = getSupersededTripIds(forecast);
   const arrivals = listScheduledArrivals(schedule, stationIds, {
     startTime,
     endTime: startTime + SCHEDULED_HORIZON_MS,

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@pylon/core';
+import { MINUTE_MS, SECOND_MS } from '@pylon/core';
 import express, { type Express, type RequestHandler } from 'express';
 import { rateLimit } from 'express-rate-limit';
 import helmet from 'helmet';
@@ -60,8 +60,11 @@ function createRateLimiter(limit: number): RequestHandler {
 
 /** The app counts minutes down on the `Date` header, so it must come from the clock that the predictions use. */
 function createDateMiddleware(clock: Clock): RequestHandler {
+  let header = { second: NaN, text: '' };
   return (_request, response, next) => {
-    response.setHeader('Date', new Date(clock()).toUTCString());
+    const second = Math.floor(clock() / SECOND_MS);
+    if (second !== header.second) header = { second, text: new Date(second * SECOND_MS).toUTCString() };
+    response.setHeader('Date', header.text);
     next();
   };
 }

@@ -54,10 +54,6 @@ export function getPlatformId(stationId: string, direction: Direction): string {
   return `${stationId}/${direction}`;
 }
 
-export function reverseDirection(direction: Direction): Direction {
-  return direction === 1 ? 2 : 1;
-}
-
 /** Finds a segment that leaves a station. There is none at the end of the track. */
 export function findNextSegment(
   layout: TrackLayout,

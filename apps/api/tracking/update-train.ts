@@ -1,8 +1,8 @@
-import { getElement, SECOND_MS } from '@pylon/core';
+import { getElement, reverseDirection, SECOND_MS } from '@pylon/core';
 import type { TrainReport } from '../feeds/operator-feed';
 import { locateTrain, type TrackingContext, type TrainLocation } from './locate-train';
 import { countCircuitsMoved } from './movement';
-import { findNextSegment, getPlatformId, reverseDirection } from './track-layout';
+import { findNextSegment, getPlatformId } from './track-layout';
 import type { TrackedTrain } from './tracking-state';
 import { hasFinishedRun, isInService } from './train-status';
 
