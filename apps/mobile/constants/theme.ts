@@ -1,5 +1,4 @@
 import type { ConnectionLabel, DelayBand } from '@pylon/core';
-import type { TextStyle } from 'react-native';
 
 const LIGHT_COLORS = {
   surfaceBase: '#FFFFFF',
@@ -100,7 +99,7 @@ export const TYPE_SCALE = {
   sectionLabel: { fontSize: 13, lineHeight: 18, fontWeight: '600', letterSpacing: 0.5, textTransform: 'uppercase' },
   captionStrong: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
   caption: { fontSize: 12, lineHeight: 16, fontWeight: '400' },
-} satisfies Record<string, TextStyle>;
+} as const;
 
 export type TextVariant = keyof typeof TYPE_SCALE;
 

@@ -29,7 +29,7 @@ export * from './outages/step-free-alternatives';
 export * from './planning/last-train';
 export * from './planning/plan-trip';
 export * from './planning/planner';
-export { reverseTrip } from './planning/reverse-trip';
+export { reverseDirection, reverseTrip } from './planning/reverse-trip';
 export type { Ride } from './planning/rides';
 export * from './planning/route';
 export * from './planning/route-choice';

@@ -1,7 +1,8 @@
 import { formatClockTime, getStationName, type Arrival, type Network } from '@pylon/core';
 import { memo, type ReactElement } from 'react';
 import { AppText } from '@/components/ui/AppText';
-import { CountdownRow, type RowNote } from '@/components/ui/CountdownRow';
+import { CountdownRow } from '@/components/ui/CountdownRow';
+import type { RowNote } from '@/components/ui/row-note';
 import { LineBadge } from '@/components/ui/LineBadge';
 import { StatusPill } from '@/components/ui/StatusPill';
 import { useMinutesUntil } from '@/hooks/useClock';

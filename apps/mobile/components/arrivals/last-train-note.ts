@@ -1,5 +1,5 @@
 import { findLastTrainWarning, getStationName, type Arrival, type Leg, type RiderContext } from '@pylon/core';
-import type { RowNote } from '@/components/ui/CountdownRow';
+import type { RowNote } from '@/components/ui/row-note';
 
 /** Describes `departure` if it is the day's last one that completes `legs`, or a later one that does not. */
 export function describeLastTrain(legs: Leg[], departure: Arrival, context: RiderContext): RowNote | undefined {

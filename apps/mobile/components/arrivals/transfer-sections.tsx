@@ -8,7 +8,7 @@ import {
 } from '@pylon/core';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
-import type { RowNote } from '@/components/ui/CountdownRow';
+import type { RowNote } from '@/components/ui/row-note';
 import { CONNECTION_TONES, SPACING } from '@/constants/theme';
 import type { ArrivalSection } from './ArrivalList';
 import { isBoardEmpty } from './board-state';

@@ -11,7 +11,7 @@ import {
 } from '@pylon/core';
 import { isServicePaused } from '@/components/arrivals/board-state';
 import { describeLastTrain } from '@/components/arrivals/last-train-note';
-import type { RowNote } from '@/components/ui/CountdownRow';
+import type { RowNote } from '@/components/ui/row-note';
 import { formatFirstTrain } from '@/utils/format-time';
 
 export interface FavoriteSummary {

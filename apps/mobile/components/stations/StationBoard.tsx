@@ -16,7 +16,7 @@ import { ArrivalList, type ArrivalSection } from '@/components/arrivals/ArrivalL
 import { filterBoardByLine, isBoardEmpty } from '@/components/arrivals/board-state';
 import { BoardStatus } from '@/components/arrivals/BoardStatus';
 import { EmptyBoard } from '@/components/arrivals/EmptyBoard';
-import type { RowNote } from '@/components/ui/CountdownRow';
+import type { RowNote } from '@/components/ui/row-note';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SPACING } from '@/constants/theme';
 import { useArrivals, useOutages, useTrains } from '@/hooks/useLiveData';

@@ -1,16 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
-import { SPACING, TONE_TOKENS, type Tone } from '@/constants/theme';
+import { SPACING, TONE_TOKENS } from '@/constants/theme';
 import { useHasLargeText } from '@/hooks/useFontScale';
 import { AppText } from './AppText';
 import { Countdown } from './Countdown';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
-
-export interface RowNote {
-  text: string;
-  tone: Tone;
-}
+import type { RowNote } from './row-note';
 
 interface CountdownRowProps extends AccessibilityProps {
   minutes: number | null;

@@ -78,6 +78,19 @@ test('a scheduled row binds to the train that runs its timetable trip, however l
   expect(ride.pollUntil(12).session.trainIds).toEqual(['O2']);
 });
 
+test('a waiting rider keeps the timetable trip when two trains exchange their trips', () => {
+  const firstRun = { ...ORANGE_1, scheduledTripId: 'trip-1' };
+  const secondRun = { ...ORANGE_2, scheduledTripId: 'trip-2' };
+  const ride = new TestRide({ runs: [firstRun, secondRun] });
+
+  ride.runs = [
+    { ...firstRun, trainId: 'O2' },
+    { ...secondRun, trainId: 'O1' },
+  ];
+
+  expect(ride.pollUntil(1).session.trainIds).toEqual(['O2']);
+});
+
 test('without timetable ids, a scheduled row binds to the train at its time', () => {
   const run = { ...ORANGE_2, liveMinute: 12 };
 

@@ -16,7 +16,8 @@ const HOUR_MINUTE_FORMAT = new Intl.DateTimeFormat('en-GB', {
 /** A window whose `end` is not after its `start` runs into the next day. */
 export function isInAlertWindow({ days, start, end }: AlertWindow, time: number): boolean {
   const day = WEEKDAY_NAMES.indexOf(WEEKDAY_FORMAT.format(time));
-  const clockTime = HOUR_MINUTE_FORMAT.format(time);
+  // Hermes on Android can format the first hour of the day as 24.
+  const clockTime = HOUR_MINUTE_FORMAT.format(time).replace(/^24/, '00');
   const hasStartedToday = days.includes(day) && clockTime >= start;
   if (start < end) return hasStartedToday && clockTime < end;
 

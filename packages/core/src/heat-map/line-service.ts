@@ -10,10 +10,11 @@ export function getLineServiceStatus(
   direction: Direction,
   currentTime: number
 ): ServiceStatus {
-  const days = schedule.days.map(day => ({
-    ...day,
-    tripGroups: day.tripGroups.filter(({ pattern }) => pattern.lineId === line.id && pattern.direction === direction),
-  }));
   const stationIds = new Set(line.stationOrder.flatMap(order => order.stationIds));
-  return getServiceStatus({ ...schedule, days }, [...stationIds], currentTime);
+  return getServiceStatus(
+    schedule,
+    [...stationIds],
+    currentTime,
+    ({ lineId, group }) => lineId === line.id && group.pattern.direction === direction
+  );
 }

@@ -21,9 +21,9 @@ const MAX_NOTICE_PER_STOP_MS = 100 * SECOND_MS;
 const UPDATE_TIMEOUT_MS = 90 * SECOND_MS;
 
 /** The share of the time until a predicted arrival by which a train may be early. A late prompt is useless. */
-const EARLY_RUNNING_RATIO = 0.08;
-const MAX_EARLY_RUNNING_MS = 70 * SECOND_MS;
-const MAX_EARLY_RUNNING_AFTER_TRANSFER_MS = 3 * MINUTE_MS;
+const EARLY_RUNNING_RATIO = 0.06;
+const MAX_EARLY_RUNNING_MS = 90 * SECOND_MS;
+const MAX_EARLY_RUNNING_AFTER_TRANSFER_MS = 140 * SECOND_MS;
 
 /** About the error of the two predictions on which a connection depends. */
 const CONNECTION_TOLERANCE_MS = 90 * SECOND_MS;

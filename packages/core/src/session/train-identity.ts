@@ -2,7 +2,7 @@ import type { Arrival } from '../live-data/arrival';
 import type { LiveTrain } from '../live-data/live-train';
 import type { TrackedLeg } from '../schemas/tracking-session';
 import { MINUTE_MS } from '../time/instants';
-import { getLegArrivalTime } from './tracked-leg';
+import { getLegArrivalTime, hasBoarded } from './tracked-leg';
 
 /** Half the shortest headway of one line: a train closer than this to a timetable trip runs that trip. */
 const TIME_MATCH_TOLERANCE_MS = 2 * MINUTE_MS;
@@ -25,7 +25,11 @@ export function findSameDeparture(departures: Arrival[], expected: Arrival): Arr
 /** Finds the position of the train that runs `departure`. A train in the other direction is on another run. */
 export function findLegTrain(trains: LiveTrain[], leg: TrackedLeg, departure: Arrival): LiveTrain | undefined {
   const candidates = trains.filter(train => train.direction === leg.direction);
-  return findSameRun(candidates, departure) ?? candidates.find(train => isSubstitute(train, departure, leg));
+  // Two trains at a terminal can exchange their trips, and a rider on the platform boards the one that leaves.
+  const tripTrain = hasBoarded(leg) ? undefined : findSameRun(candidates, { ...departure, trainId: null });
+  return (
+    tripTrain ?? findSameRun(candidates, departure) ?? candidates.find(train => isSubstitute(train, departure, leg))
+  );
 }
 
 /** Returns whether `train` ran in place of a scheduled `departure` whose time has passed. */

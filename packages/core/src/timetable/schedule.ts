@@ -62,7 +62,7 @@ function listJourneyTripGroups(day: DayTrips, nextDay: DayTrips | undefined): Sc
 }
 
 function getLastArrivalMs({ startSeconds, pattern }: ScheduleTripGroup): number {
-  return ((startSeconds.at(-1) ?? 0) + (pattern.arrivalOffsets.at(-1) ?? 0)) * SECOND_MS;
+  return ((startSeconds.at(-1) ?? 0) + (pattern.departureOffsets.at(-1) ?? 0)) * SECOND_MS;
 }
 
 /** Finds the service day in progress at `time`, or overnight the one about to begin. Undefined outside the timetable. */

@@ -1,10 +1,8 @@
-import { findLowerBound, getElement } from '../collections';
+import { findLowerBound, getElement, groupBy } from '../collections';
 import type { Arrival } from '../live-data/arrival';
-import { HOUR_MS, SECOND_MS } from '../time/instants';
+import { memoizeByReference } from '../memoize';
+import { SECOND_MS } from '../time/instants';
 import type { Schedule, ScheduleDay, ScheduleTripGroup } from './schedule';
-
-/** An upper bound on GTFS times, which pass 24:00 when service runs after midnight. */
-const MAX_SERVICE_DAY_MS = 30 * HOUR_MS;
 
 /** `startTime` is inclusive and `endTime` exclusive. */
 export interface TimeRange {
@@ -12,11 +10,50 @@ export interface TimeRange {
   endTime: number;
 }
 
-/** Lists the service days that can have trips during `range`. */
-export function listScheduleDays(schedule: Schedule, range: TimeRange): ScheduleDay[] {
-  return schedule.days.filter(
-    day => day.startTime < range.endTime && day.startTime + MAX_SERVICE_DAY_MS > range.startTime
-  );
+/** The stop that every trip of a group makes at one station. */
+interface GroupStop extends Pick<Arrival, 'stationId' | 'lineId' | 'endStationId'> {
+  group: ScheduleTripGroup;
+  /** Adding a trip's start gives its departure from the stop. */
+  baseTime: number;
+}
+
+export type StopFilter = (stop: GroupStop) => boolean;
+
+const getGroupStopsByStationId = memoizeByReference((day: ScheduleDay) => {
+  const stops = day.tripGroups.flatMap(group => {
+    const { lineId, stationIds, departureOffsets } = group.pattern;
+    const endStationId = getElement(stationIds, -1);
+    return stationIds.map((stationId, index): GroupStop => {
+      const baseTime = day.startTime + getElement(departureOffsets, index) * SECOND_MS;
+      return { stationId, lineId, endStationId, group, baseTime };
+    });
+  });
+  return groupBy(stops, stop => stop.stationId);
+});
+
+function listGroupStops(day: ScheduleDay, stationIds: string[]): GroupStop[] {
+  return stationIds.flatMap(stationId => getGroupStopsByStationId(day).get(stationId) ?? []);
+}
+
+/** Returns the index of the first trip that departs `stop` at or after `time`, or the number of trips. */
+function getTripIndex({ group, baseTime }: GroupStop, time: number): number {
+  return findLowerBound(group.startSeconds, (time - baseTime) / SECOND_MS);
+}
+
+function buildArrival({ stationId, lineId, endStationId, group, baseTime }: GroupStop, tripIndex: number): Arrival {
+  return {
+    kind: 'scheduled',
+    trainId: null,
+    scheduledTripId: getElement(group.tripIds, tripIndex),
+    stationId,
+    lineId,
+    direction: group.pattern.direction,
+    endStationId,
+    arrivalTime: baseTime + getElement(group.startSeconds, tripIndex) * SECOND_MS,
+    isDirect: true,
+    isRushHourPlus: group.isRushHourPlus,
+    cars: null,
+  };
 }
 
 /**
@@ -26,32 +63,38 @@ export function listScheduleDays(schedule: Schedule, range: TimeRange): Schedule
 export function listScheduledArrivals(schedule: Schedule, stationIds: string[], range: TimeRange): Arrival[] {
   const arrivals: Arrival[] = [];
   for (const day of listScheduleDays(schedule, range)) {
-    for (const group of day.tripGroups) {
-      for (const stationId of stationIds) {
-        const stopIndex = group.pattern.stationIds.indexOf(stationId);
-        if (stopIndex !== -1) arrivals.push(...listGroupArrivals(day, group, stopIndex, range));
+    for (const stop of listGroupStops(day, stationIds)) {
+      const endIndex = getTripIndex(stop, range.endTime);
+      for (let index = getTripIndex(stop, range.startTime); index < endIndex; index++) {
+        arrivals.push(buildArrival(stop, index));
       }
     }
   }
   return arrivals.sort((first, second) => first.arrivalTime - second.arrivalTime);
 }
 
-function listGroupArrivals(day: ScheduleDay, group: ScheduleTripGroup, stopIndex: number, range: TimeRange): Arrival[] {
-  const { pattern, startSeconds, tripIds, isRushHourPlus } = group;
-  const baseTime = day.startTime + getElement(pattern.departureOffsets, stopIndex) * SECOND_MS;
-  const startIndex = findLowerBound(startSeconds, (range.startTime - baseTime) / SECOND_MS);
-  const endIndex = findLowerBound(startSeconds, (range.endTime - baseTime) / SECOND_MS);
-  return startSeconds.slice(startIndex, endIndex).map((seconds, offset) => ({
-    kind: 'scheduled',
-    trainId: null,
-    scheduledTripId: getElement(tripIds, startIndex + offset),
-    stationId: getElement(pattern.stationIds, stopIndex),
-    lineId: pattern.lineId,
-    direction: pattern.direction,
-    endStationId: getElement(pattern.stationIds, -1),
-    arrivalTime: baseTime + seconds * SECOND_MS,
-    isDirect: true,
-    isRushHourPlus,
-    cars: null,
-  }));
+/** Finds the first train in `range` that passes `isIncluded` and leaves one of `stationIds` instead of ending there. */
+export function findFirstScheduledDeparture(
+  schedule: Schedule,
+  stationIds: string[],
+  range: TimeRange,
+  isIncluded: StopFilter = () => true
+): Arrival | undefined {
+  let firstArrival: Arrival | undefined;
+  for (const day of listScheduleDays(schedule, range)) {
+    if (firstArrival && firstArrival.arrivalTime < day.startTime) break;
+    for (const stop of listGroupStops(day, stationIds)) {
+      if (stop.endStationId === stop.stationId) continue;
+      const tripIndex = getTripIndex(stop, range.startTime);
+      const arrivalTime = stop.baseTime + (stop.group.startSeconds[tripIndex] ?? Infinity) * SECOND_MS;
+      const isEarlier = arrivalTime < (firstArrival?.arrivalTime ?? range.endTime);
+      if (isEarlier && isIncluded(stop)) firstArrival = buildArrival(stop, tripIndex);
+    }
+  }
+  return firstArrival;
+}
+
+/** Lists the service days that can have trips during `range`. */
+function listScheduleDays(schedule: Schedule, range: TimeRange): ScheduleDay[] {
+  return schedule.days.filter(day => day.startTime < range.endTime && day.endTime >= range.startTime);
 }

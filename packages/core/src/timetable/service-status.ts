@@ -1,6 +1,6 @@
 import { HOUR_MS } from '../time/instants';
 import { findScheduleDay, type Schedule } from './schedule';
-import { listScheduledArrivals } from './scheduled-arrivals';
+import { findFirstScheduledDeparture, type StopFilter } from './scheduled-arrivals';
 
 /** A longer wait means that service has stopped: even during track work, trains run about twice an hour. */
 export const MAX_HEADWAY_MS = HOUR_MS;
@@ -12,21 +12,17 @@ export type ServiceStatus =
   /** The timetable is missing or has expired. */
   | { kind: 'unknown' };
 
-function findNextDepartureTime(schedule: Schedule, stationIds: string[], currentTime: number): number | undefined {
-  const scheduleEndTime = schedule.days.at(-1)?.endTime ?? currentTime;
-  for (let startTime = currentTime; startTime < scheduleEndTime; startTime += HOUR_MS) {
-    const arrivals = listScheduledArrivals(schedule, stationIds, { startTime, endTime: startTime + HOUR_MS });
-    const departure = arrivals.find(arrival => arrival.endStationId !== arrival.stationId);
-    if (departure) return departure.arrivalTime;
-  }
-  return undefined;
-}
-
 /** Returns whether the timetable has a train leaving any of `stationIds` within `MAX_HEADWAY_MS` of `currentTime`. */
-export function getServiceStatus(schedule: Schedule, stationIds: string[], currentTime: number): ServiceStatus {
+export function getServiceStatus(
+  schedule: Schedule,
+  stationIds: string[],
+  currentTime: number,
+  isIncluded?: StopFilter
+): ServiceStatus {
   if (!findScheduleDay(schedule, currentTime)) return { kind: 'unknown' };
 
-  const departureTime = findNextDepartureTime(schedule, stationIds, currentTime);
+  const range = { startTime: currentTime, endTime: Infinity };
+  const departureTime = findFirstScheduledDeparture(schedule, stationIds, range, isIncluded)?.arrivalTime;
   return departureTime !== undefined && departureTime - currentTime <= MAX_HEADWAY_MS
     ? { kind: 'running' }
     : { kind: 'noService', firstTrainTime: departureTime ?? null };
