@@ -62,3 +62,4 @@ export * from './time/instants';
 export * from './timetable/schedule';
 export * from './timetable/scheduled-arrivals';
 export * from './timetable/service-status';
+export { isTimedStop } from './timetable/timed-stops';

@@ -3,6 +3,7 @@ import { isStale } from '../live-data/staleness';
 import type { RiderContext } from '../rider-context';
 import type { TrackedLeg, TrackingSession } from '../schemas/tracking-session';
 import { formatIsoTime } from '../time/instants';
+import { applyTimedStop } from '../timetable/timed-stops';
 import { listLegDepartures } from './leg-departures';
 import { listObservedTrains, type SessionObservation } from './session-observation';
 import { getCurrentLeg, replaceLeg } from './session-state';
@@ -22,7 +23,11 @@ export function followTrain(
 
   const train = findLegTrain(listObservedTrains(observation), leg, leg.departure);
   if (train && isOutOfOrder(leg, train.observationTime)) return session;
-  if (train && isServingLeg(train, leg)) return recordUpdate(session, applySighting(leg, train), train.observationTime);
+  if (train && isServingLeg(train, leg)) {
+    const sightedLeg = applySighting(leg, train);
+    const departure = sightedLeg.departure && applyTimedStop(context.schedule, sightedLeg.departure);
+    return recordUpdate(session, { ...sightedLeg, departure }, train.observationTime);
+  }
   if (train && hasPassedLeg(context.network, train, leg)) {
     return recordUpdate(session, completeLeg(leg, train.observationTime), train.observationTime);
   }

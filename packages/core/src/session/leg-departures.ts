@@ -9,6 +9,7 @@ import type { Leg } from '../schemas/trip';
 import { DAY_MS } from '../time/instants';
 import type { TimeRange } from '../timetable/scheduled-arrivals';
 import { MAX_HEADWAY_MS } from '../timetable/service-status';
+import { applyTimedStop } from '../timetable/timed-stops';
 import { getLegDepartureTime } from './tracked-leg';
 import { findSameDeparture } from './train-identity';
 
@@ -44,15 +45,16 @@ function listDeparturesInRange(
   range: TimeRange,
   context: RiderContext
 ): Arrival[] {
-  const { network, currentTime } = context;
+  const { network, schedule, currentTime } = context;
   const onwardStationIds = listLegStationIds(network, leg).slice(1);
   const departures = extendWithTimetable(leg.fromStationId, response, range, context)
-    // A listed train whose time has passed is standing at the platform.
-    .filter(departure => Math.max(departure.arrivalTime, currentTime) >= range.startTime)
     .filter(departure => {
       const stopCounts = getStopCounts(network, departure);
       return onwardStationIds.every((id, index) => stopCounts.get(id) === index + 1);
-    });
+    })
+    .map(departure => applyTimedStop(schedule, departure))
+    // A listed train whose time has passed is standing at the platform.
+    .filter(departure => Math.max(departure.arrivalTime, currentTime) >= range.startTime);
   return sortByArrivalTime(departures);
 }
 

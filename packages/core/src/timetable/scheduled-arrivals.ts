@@ -13,6 +13,7 @@ export interface TimeRange {
 /** The stop that every trip of a group makes at one station. */
 interface GroupStop extends Pick<Arrival, 'stationId' | 'lineId' | 'endStationId'> {
   group: ScheduleTripGroup;
+  stopIndex: number;
   /** Adding a trip's start gives its departure from the stop. */
   baseTime: number;
 }
@@ -23,9 +24,9 @@ const getGroupStopsByStationId = memoizeByReference((day: ScheduleDay) => {
   const stops = day.tripGroups.flatMap(group => {
     const { lineId, stationIds, departureOffsets } = group.pattern;
     const endStationId = getElement(stationIds, -1);
-    return stationIds.map((stationId, index): GroupStop => {
-      const baseTime = day.startTime + getElement(departureOffsets, index) * SECOND_MS;
-      return { stationId, lineId, endStationId, group, baseTime };
+    return stationIds.map((stationId, stopIndex): GroupStop => {
+      const baseTime = day.startTime + getElement(departureOffsets, stopIndex) * SECOND_MS;
+      return { stationId, lineId, endStationId, group, stopIndex, baseTime };
     });
   });
   return groupBy(stops, stop => stop.stationId);
