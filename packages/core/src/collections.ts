@@ -11,7 +11,7 @@ export function findLowerBound(sortedValues: readonly number[], minimum: number)
   let high = sortedValues.length;
   while (low < high) {
     const middle = (low + high) >>> 1;
-    if (getElement(sortedValues, middle) < minimum) low = middle + 1;
+    if ((sortedValues[middle] ?? Infinity) < minimum) low = middle + 1;
     else high = middle;
   }
   return low;

@@ -34,6 +34,7 @@ interface SearchState {
   /** An arrival at or after this time cannot improve the result. */
   deadlineSeconds: number;
   earliestArrivalSeconds: number[];
+  earliestBoardingSeconds: number[];
   /** The nodes that the previous round reached earlier than before: the only ones where boarding can improve another. */
   previousLabels: (Label | undefined)[];
   labels: (Label | undefined)[];
@@ -67,7 +68,8 @@ function recordArrival(alighting: Alighting, arrivalSeconds: number, state: Sear
 
   for (const { toNodeIndex, seconds } of state.index.transfersByNodeIndex.get(nodeIndex) ?? []) {
     const boardingSeconds = arrivalSeconds + seconds;
-    if (boardingSeconds >= (state.labels[toNodeIndex]?.boardingSeconds ?? state.deadlineSeconds)) continue;
+    if (boardingSeconds >= getElement(state.earliestBoardingSeconds, toNodeIndex)) continue;
+    state.earliestBoardingSeconds[toNodeIndex] = boardingSeconds;
     state.labels[toNodeIndex] = { boardingSeconds, alighting };
     state.hasNewLabels = true;
   }
@@ -126,12 +128,14 @@ export function findFastestLegs(index: RaptorIndex, query: RaptorQuery): Leg[] |
     destinationAlighting: undefined,
     deadlineSeconds: maxArrivalSeconds + 1,
     earliestArrivalSeconds: new Array<number>(index.nodeCount).fill(maxArrivalSeconds + 1),
+    earliestBoardingSeconds: new Array<number>(index.nodeCount).fill(maxArrivalSeconds + 1),
     previousLabels: [],
     labels: new Array<Label | undefined>(index.nodeCount),
     hasNewLabels: true,
   };
   for (const node of index.nodesByGroupId.get(originGroupId) ?? []) {
     state.earliestArrivalSeconds[node.index] = departureSeconds;
+    state.earliestBoardingSeconds[node.index] = departureSeconds;
     state.labels[node.index] = { boardingSeconds: departureSeconds, alighting: undefined };
   }
 

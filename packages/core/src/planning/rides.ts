@@ -44,15 +44,14 @@ function listLegServices(day: ScheduleDay, leg: Leg): LegService[] {
   return getLegServiceCache(day)(leg.fromStationId, leg.toStationId);
 }
 
-function findRide({ group, baseDepartureTime, baseArrivalTime }: LegService, tripIndex: number): Ride | undefined {
-  const startSeconds = group.startSeconds[tripIndex];
-  if (startSeconds === undefined) return undefined;
+function buildRide({ group, baseDepartureTime, baseArrivalTime }: LegService, tripIndex: number): Ride {
+  const startMs = getElement(group.startSeconds, tripIndex) * SECOND_MS;
   return {
     scheduledTripId: getElement(group.tripIds, tripIndex),
     lineId: group.pattern.lineId,
     endStationId: getElement(group.pattern.stationIds, -1),
-    departureTime: baseDepartureTime + startSeconds * SECOND_MS,
-    arrivalTime: baseArrivalTime + startSeconds * SECOND_MS,
+    departureTime: baseDepartureTime + startMs,
+    arrivalTime: baseArrivalTime + startMs,
   };
 }
 
@@ -60,9 +59,10 @@ function findRide({ group, baseDepartureTime, baseArrivalTime }: LegService, tri
 export function findEarliestRide(day: ScheduleDay, leg: Leg, minDepartureTime: number): Ride | undefined {
   let earliestRide: Ride | undefined;
   for (const service of listLegServices(day, leg)) {
-    const minStartSeconds = (minDepartureTime - service.baseDepartureTime) / SECOND_MS;
-    const ride = findRide(service, findLowerBound(service.group.startSeconds, minStartSeconds));
-    if (ride && (!earliestRide || ride.arrivalTime < earliestRide.arrivalTime)) earliestRide = ride;
+    const { startSeconds } = service.group;
+    const tripIndex = findLowerBound(startSeconds, (minDepartureTime - service.baseDepartureTime) / SECOND_MS);
+    const arrivalTime = service.baseArrivalTime + (startSeconds[tripIndex] ?? Infinity) * SECOND_MS;
+    if (arrivalTime < (earliestRide?.arrivalTime ?? Infinity)) earliestRide = buildRide(service, tripIndex);
   }
   return earliestRide;
 }
@@ -71,9 +71,13 @@ export function findEarliestRide(day: ScheduleDay, leg: Leg, minDepartureTime: n
 export function findLatestRide(day: ScheduleDay, leg: Leg, maxArrivalTime: number): Ride | undefined {
   let latestRide: Ride | undefined;
   for (const service of listLegServices(day, leg)) {
+    const { startSeconds } = service.group;
     const maxStartSeconds = Math.floor((maxArrivalTime - service.baseArrivalTime) / SECOND_MS);
-    const ride = findRide(service, findLowerBound(service.group.startSeconds, maxStartSeconds + 1) - 1);
-    if (ride && (!latestRide || ride.departureTime > latestRide.departureTime)) latestRide = ride;
+    const tripIndex = findLowerBound(startSeconds, maxStartSeconds + 1) - 1;
+    if (tripIndex < 0) continue;
+
+    const departureTime = service.baseDepartureTime + getElement(startSeconds, tripIndex) * SECOND_MS;
+    if (departureTime > (latestRide?.departureTime ?? -Infinity)) latestRide = buildRide(service, tripIndex);
   }
   return latestRide;
 }

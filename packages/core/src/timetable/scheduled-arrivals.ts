@@ -33,7 +33,9 @@ const getGroupStopsByStationId = memoizeByReference((day: ScheduleDay) => {
 });
 
 function listGroupStops(day: ScheduleDay, stationIds: string[]): GroupStop[] {
-  return stationIds.flatMap(stationId => getGroupStopsByStationId(day).get(stationId) ?? []);
+  const stops: GroupStop[] = [];
+  for (const stationId of stationIds) stops.push(...(getGroupStopsByStationId(day).get(stationId) ?? []));
+  return stops;
 }
 
 /** Returns the index of the first trip that departs `stop` at or after `time`, or the number of trips. */
