@@ -7,7 +7,7 @@ import { chooseStation, getControl, planTrip, pressControl, saveFavorite } from 
 
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../screenshots');
 const README_IMAGE_DIRECTORY = path.join(import.meta.dirname, '../docs/images');
-const README_IMAGES = ['home-light', 'arrivals-dark', 'tracker-onboard-light', 'heat-maps-dark'];
+const README_IMAGES = ['home-light', 'arrivals-dark', 'tracker-onboard-light', 'heat-maps-segment-dark'];
 
 const VIEWPORT = { width: 390, height: 844 };
 
@@ -55,6 +55,11 @@ async function captureFavorites(page: Page): Promise<void> {
   await saveFavorite(page, 'Airport');
   await planTrip(page, 'Bethesda', 'Navy Yard-Ballpark');
   await saveFavorite(page, 'Ballgame');
+  await pressControl(page, /^Ballgame/);
+  await captureScreen(page, 'arrivals-delay');
+  await pressControl(page, /^Delay ahead/);
+  await captureScreen(page, 'trip-heat-map');
+  await page.reload();
   await pressControl(page, /^Edit/);
   await captureScreen(page, 'edit-favorites');
   await pressControl(page, /^Home to Work/);
@@ -71,12 +76,15 @@ async function captureTracking({ page, advanceTimeUntil }: Preview): Promise<voi
   await pressControl(page, 'Back');
   await pressControl(page, /^Orange Line to/);
   await captureScreen(page, 'tracker-waiting');
-  await advanceTimeUntil(getControl(page, /^Next stop.*Farragut West/i));
+  await pressControl(page, 'Wrong train?');
+  await captureScreen(page, 'wrong-train');
+  await pressControl(page, 'Close');
+  await advanceTimeUntil(getControl(page, /^Next stop.*McPherson Sq/i));
   await captureScreen(page, 'tracker-onboard');
   await page.reload();
   await getControl(page, 'Plan a trip').waitFor();
   await captureScreen(page, 'home');
-  await pressControl(page, /Farragut West/);
+  await pressControl(page, /McPherson Sq/);
   await advanceTimeUntil(getControl(page, 'Back to Home'));
   await captureScreen(page, 'tracker-arrived');
   await pressControl(page, 'Back to Home');
@@ -87,7 +95,10 @@ async function captureTabs(page: Page): Promise<void> {
   await captureScreen(page, 'settings');
   await pressControl(page, 'Back');
   await page.getByTestId('tab-HeatMaps').click();
+  await pressControl(page, 'Red Line');
   await captureScreen(page, 'heat-maps');
+  await pressControl(page, /^Severe delay/);
+  await captureScreen(page, 'heat-maps-segment');
   await page.getByTestId('tab-Alerts').click();
   await captureScreen(page, 'alerts');
   await page.getByTestId('tab-Stations').click();
