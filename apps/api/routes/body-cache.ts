@@ -1,5 +1,4 @@
 import { createHash } from 'node:crypto';
-import type { OutgoingHttpHeaders } from 'node:http';
 import { gzipSync } from 'node:zlib';
 import type { Response } from 'express';
 
@@ -42,18 +41,11 @@ export function createBodyCache(): BodyCache {
 }
 
 /** Sends `body` in the encoding that the client accepts, or a 304 response if the client has it. */
-export function sendBody(response: Response, body: EncodedBody, cacheHeaders: Record<string, string>): void {
-  const request = response.req;
-  const headers: OutgoingHttpHeaders = { ETag: body.etag, Vary: 'Accept-Encoding', ...cacheHeaders };
-  if (request.fresh) {
-    response.writeHead(304, headers).end();
-    return;
-  }
-
-  const isCompressed = request.acceptsEncodings('gzip') !== false;
-  const content = isCompressed ? body.gzip : body.json;
-  if (isCompressed) headers['Content-Encoding'] = 'gzip';
-  headers['Content-Type'] = 'application/json; charset=utf-8';
-  headers['Content-Length'] = content.length;
-  response.writeHead(200, headers).end(content);
+export function sendBody(response: Response, body: EncodedBody, maxAgeSeconds: number): void {
+  response.setHeader('Content-Type', 'application/json; charset=utf-8');
+  response.setHeader('Cache-Control', `public, max-age=${maxAgeSeconds}`);
+  response.setHeader('ETag', body.etag);
+  response.vary('Accept-Encoding');
+  if (response.req.acceptsEncodings('gzip')) response.setHeader('Content-Encoding', 'gzip').send(body.gzip);
+  else response.send(body.json);
 }

@@ -16,11 +16,12 @@ import { HttpError } from './problem';
 import { requireSnapshot } from './require-snapshot';
 
 /** One poll of the train positions. */
-const CACHE_CONTROL = 'public, max-age=5';
+const MAX_AGE_SECONDS = 5;
 
 /** A feed that was never observed is dated at the Unix epoch, which every client reads as stale. */
 function sendLiveBody(response: Response, body: EncodedBody, observationTime: number | null): void {
-  sendBody(response, body, { 'Cache-Control': CACHE_CONTROL, 'Feed-Observed-At': formatIsoTime(observationTime ?? 0) });
+  response.setHeader('Feed-Observed-At', formatIsoTime(observationTime ?? 0));
+  sendBody(response, body, MAX_AGE_SECONDS);
 }
 
 /** Throws instead of returning no trains, because the app reads a missing train as taken out of service. */
