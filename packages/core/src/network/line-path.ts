@@ -18,7 +18,7 @@ export function listSegmentMinutes(order: StationOrder): number[] {
 }
 
 /** Finds the path of `line` between two different stations, each given by any code of its group. */
-export function findLinePath(network: Network, line: Line, fromId: string, toId: string): LinePath | undefined {
+function findLinePath(network: Network, line: Line, fromId: string, toId: string): LinePath | undefined {
   const fromIds = listGroupStationIds(network, fromId);
   const toIds = listGroupStationIds(network, toId);
   for (const order of line.stationOrder) {

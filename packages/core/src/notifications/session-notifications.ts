@@ -20,7 +20,7 @@ export interface NotificationChanges {
 }
 
 /** Lists the notifications that are due now or later and have not been delivered. */
-export function listSessionNotifications(
+function listSessionNotifications(
   session: TrackingSession,
   incidents: Incidents,
   context: RiderContext
