@@ -1,5 +1,6 @@
 import {
   getElement,
+  groupBy,
   HOUR_MS,
   isStale,
   listGroupStationIds,
@@ -7,12 +8,17 @@ import {
   memoizeByReference,
   mergeArrivalsByEndStation,
   type Arrival,
+  type LiveTrain,
   type Network,
   type Schedule,
 } from '@pylon/core';
-import { EMPTY_FORECAST, type Forecast } from './forecast';
+import { EMPTY_FORECAST, type Forecast, type PendingRun } from './forecast';
 
 const SCHEDULED_HORIZON_MS = HOUR_MS;
+
+const getArrivalsByStationId = memoizeByReference(({ trains, pendingRuns }: Forecast) =>
+  groupBy([...trains, ...pendingRuns].flatMap(listRunArrivals), arrival => arrival.stationId)
+);
 
 const getSupersededTripIds = memoizeByReference(
   (forecast: Forecast) => new Set<string | null>(forecast.supersededTripIds)
@@ -36,36 +42,32 @@ export function listStationArrivals(sources: ArrivalSources, query: ArrivalsQuer
   const forecast = isStale(sources.forecast.observationTime ?? 0, currentTime) ? EMPTY_FORECAST : sources.forecast;
   const stationIds = listGroupStationIds(network, stationId);
 
-  function filterByLine(arrivals: Arrival[]): Arrival[] {
-    return arrivals.filter(arrival => !lineId || arrival.lineId === lineId);
-  }
-
-  const live = filterByLine(listLiveArrivals(forecast, stationIds));
-  const scheduled = filterByLine([
-    ...listPendingArrivals(forecast, stationIds),
+  const arrivals = [
+    ...stationIds.flatMap(id => getArrivalsByStationId(forecast).get(id) ?? []),
     ...listTimetableArrivals(forecast, schedule, stationIds, currentTime),
-  ]).filter(arrival => arrival.arrivalTime < currentTime + SCHEDULED_HORIZON_MS);
-  return mergeArrivalsByEndStation(live, scheduled);
+  ].filter(arrival => !lineId || arrival.lineId === lineId);
+  const endTime = currentTime + SCHEDULED_HORIZON_MS;
+  return mergeArrivalsByEndStation(
+    arrivals.filter(arrival => arrival.kind === 'live'),
+    arrivals.filter(arrival => arrival.kind === 'scheduled' && arrival.arrivalTime < endTime)
+  );
 }
 
-function listLiveArrivals({ trains }: Forecast, stationIds: string[]): Arrival[] {
-  return trains.flatMap(train => {
-    const stopTime = train.stopTimes.find(({ stationId }) => stationIds.includes(stationId));
-    if (!stopTime) return [];
-    const { trainId, scheduledTripId, lineId, direction, endStationId, isRushHourPlus } = train;
-    const run = { trainId, scheduledTripId, lineId, direction, endStationId, isRushHourPlus };
-    return { ...run, ...stopTime, kind: 'live', isDirect: true, cars: train.cars || null };
-  });
-}
-
-function listPendingArrivals({ pendingRuns }: Forecast, stationIds: string[]): Arrival[] {
-  return pendingRuns.flatMap(({ scheduledTripId, lineId, direction, isRushHourPlus, stopTimes }) => {
-    const stopTime = stopTimes.find(({ stationId }) => stationIds.includes(stationId));
-    if (!stopTime) return [];
-    const endStationId = getElement(stopTimes, -1).stationId;
-    const run = { trainId: null, scheduledTripId, lineId, direction, endStationId, isRushHourPlus };
-    return { ...run, ...stopTime, kind: 'scheduled', isDirect: true, cars: null };
-  });
+function listRunArrivals(run: LiveTrain | PendingRun): Arrival[] {
+  const train = 'trainId' in run ? run : undefined;
+  return run.stopTimes.map(({ stationId, arrivalTime }) => ({
+    kind: train ? 'live' : 'scheduled',
+    trainId: train?.trainId ?? null,
+    scheduledTripId: run.scheduledTripId,
+    stationId,
+    lineId: run.lineId,
+    direction: run.direction,
+    endStationId: getElement(run.stopTimes, -1).stationId,
+    arrivalTime,
+    isDirect: true,
+    isRushHourPlus: run.isRushHourPlus,
+    cars: train?.cars || null,
+  }));
 }
 
 function listTimetableArrivals(

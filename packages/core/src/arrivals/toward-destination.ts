@@ -1,7 +1,7 @@
 import type { Arrival } from '../live-data/arrival';
+import { memoizeById, memoizeByReference } from '../memoize';
 import { findTrainPath } from '../network/line-path';
 import { listGroupStationIds, type Network } from '../network/network';
-import { memoizeByReference } from '../memoize';
 
 /** The part of a train's run from `stationId` to its end station. */
 export type RemainingRun = Pick<Arrival, 'lineId' | 'stationId' | 'endStationId'>;
@@ -14,18 +14,15 @@ export interface LegTarget {
 }
 
 /** Every arrival of every favorite is checked on each clock tick, and a network has a few hundred distinct runs. */
-const getRunCache = memoizeByReference<Network, Map<string, Map<string, number>>>(() => new Map());
+const getRunCache = memoizeByReference((network: Network) =>
+  memoizeById(lineId =>
+    memoizeById(stationId => memoizeById(endStationId => buildStopCounts(network, { lineId, stationId, endStationId })))
+  )
+);
 
 /** Maps the code of each station ahead, on either level, to the number of stops from `run.stationId`. */
 export function getStopCounts(network: Network, run: RemainingRun): ReadonlyMap<string, number> {
-  const cache = getRunCache(network);
-  const key = `${run.lineId} ${run.stationId} ${run.endStationId}`;
-  const cachedStopCounts = cache.get(key);
-  if (cachedStopCounts) return cachedStopCounts;
-
-  const stopCounts = buildStopCounts(network, run);
-  cache.set(key, stopCounts);
-  return stopCounts;
+  return getRunCache(network)(run.lineId)(run.stationId)(run.endStationId);
 }
 
 function buildStopCounts(network: Network, { lineId, stationId, endStationId }: RemainingRun): Map<string, number> {
@@ -43,7 +40,8 @@ export function filterTowardDestination(network: Network, arrivals: Arrival[], t
   for (const arrival of arrivals) {
     const stopCounts = getStopCounts(network, arrival);
     const isDirect = stopCounts.has(target.destinationId);
-    if (isDirect || stopCounts.has(target.toStationId)) qualifying.push({ ...arrival, isDirect });
+    if (!isDirect && !stopCounts.has(target.toStationId)) continue;
+    qualifying.push(isDirect === arrival.isDirect ? arrival : { ...arrival, isDirect });
   }
   return qualifying;
 }

@@ -24,6 +24,20 @@ export function normalizePrediction(prediction: Prediction, network: Network, re
   };
 }
 
-export function serializeArrival({ arrivalTime, ...fields }: Arrival, currentTime: number): Prediction {
-  return { ...fields, minutes: getMinutesUntil(arrivalTime, currentTime), arrivesAt: formatIsoTime(arrivalTime) };
+/** Names each field, because the server calls it for every arrival after each poll and object rest is slower. */
+export function serializeArrival(arrival: Arrival, currentTime: number): Prediction {
+  return {
+    trainId: arrival.trainId,
+    scheduledTripId: arrival.scheduledTripId,
+    stationId: arrival.stationId,
+    lineId: arrival.lineId,
+    direction: arrival.direction,
+    endStationId: arrival.endStationId,
+    minutes: getMinutesUntil(arrival.arrivalTime, currentTime),
+    arrivesAt: formatIsoTime(arrival.arrivalTime),
+    kind: arrival.kind,
+    isDirect: arrival.isDirect,
+    isRushHourPlus: arrival.isRushHourPlus,
+    cars: arrival.cars,
+  };
 }

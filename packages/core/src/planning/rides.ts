@@ -1,5 +1,5 @@
 import { findLowerBound, getElement } from '../collections';
-import { memoizeByIdPair, memoizeByReference } from '../memoize';
+import { memoizeById, memoizeByReference } from '../memoize';
 import type { Leg } from '../schemas/trip';
 import { SECOND_MS } from '../time/instants';
 import type { ScheduleDay, ScheduleTripGroup } from '../timetable/schedule';
@@ -37,11 +37,11 @@ function buildLegServices(day: ScheduleDay, fromStationId: string, toStationId: 
 }
 
 const getLegServiceCache = memoizeByReference((day: ScheduleDay) =>
-  memoizeByIdPair((fromStationId, toStationId) => buildLegServices(day, fromStationId, toStationId))
+  memoizeById(fromStationId => memoizeById(toStationId => buildLegServices(day, fromStationId, toStationId)))
 );
 
 function listLegServices(day: ScheduleDay, leg: Leg): LegService[] {
-  return getLegServiceCache(day)(leg.fromStationId, leg.toStationId);
+  return getLegServiceCache(day)(leg.fromStationId)(leg.toStationId);
 }
 
 function buildRide({ group, baseDepartureTime, baseArrivalTime }: LegService, tripIndex: number): Ride {
