@@ -1,11 +1,9 @@
-import { directionSchema, segmentPerformanceSchema, trainPositionSchema } from '@pylon/core';
+import { directionSchema, segmentPerformanceSchema, stopTimeSchema, trainPositionSchema } from '@pylon/core';
 import * as z from 'zod';
-
-const stopTimesSchema = z.array(z.object({ stationId: z.string(), arrivalTime: z.number() }));
 
 const liveTrainSchema = trainPositionSchema.omit({ observedAt: true }).extend({
   observationTime: z.number(),
-  stopTimes: stopTimesSchema,
+  stopTimes: z.array(stopTimeSchema),
   scheduledTripId: z.string().nullable(),
 });
 
@@ -18,7 +16,7 @@ const pendingRunSchema = z.object({
   direction: directionSchema,
   isRushHourPlus: z.boolean(),
   /** Every stop of the run. At the first station, the time is the departure. */
-  stopTimes: stopTimesSchema,
+  stopTimes: z.array(stopTimeSchema),
 });
 export type PendingRun = z.infer<typeof pendingRunSchema>;
 

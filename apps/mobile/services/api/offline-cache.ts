@@ -1,9 +1,8 @@
 import {
   alertSchema,
-  directionSchema,
+  arrivalSchema,
   lineSchema,
   outageSchema,
-  predictionSchema,
   stationSchema,
   timetableSchema,
   type Alert,
@@ -29,10 +28,6 @@ export interface OfflineCache {
 }
 
 const networkSchema = z.object({ stations: z.array(stationSchema), lines: z.array(lineSchema) });
-
-const arrivalSchema = predictionSchema
-  .omit({ minutes: true, arrivesAt: true })
-  .extend({ direction: directionSchema, arrivalTime: z.number(), scheduledTripId: z.string().nullable() });
 
 function createSnapshotSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Snapshot<Item>> {
   return z.object({ items: z.array(itemSchema), responseTime: z.number(), observationTime: z.number() });

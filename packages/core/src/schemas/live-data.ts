@@ -41,6 +41,14 @@ export const predictionSchema = z.object({
 });
 export type Prediction = z.infer<typeof predictionSchema>;
 
+/** A stored `Arrival`. */
+export const arrivalSchema = predictionSchema
+  .omit({ minutes: true, arrivesAt: true })
+  .extend({ direction: directionSchema, arrivalTime: z.number(), scheduledTripId: idSchema.nullable() });
+
+/** A stored `StopTime`. */
+export const stopTimeSchema = z.object({ stationId: idSchema, arrivalTime: z.number() });
+
 export const segmentPerformanceSchema = z.object({
   lineId: idSchema,
   direction: directionSchema,

@@ -1,30 +1,25 @@
 import * as z from 'zod';
-import { predictionSchema } from './live-data';
-import { directionSchema, idSchema, isoTimeSchema } from './primitives';
+import { arrivalSchema, stopTimeSchema } from './live-data';
+import { idSchema, isoTimeSchema } from './primitives';
 import { legSchema, tripSchema } from './trip';
 
 const indexSchema = z.number().int().nonnegative();
 
-/** An `Arrival` at a leg's first station. */
-const departureSchema = predictionSchema
-  .omit({ minutes: true, arrivesAt: true })
-  .extend({ direction: directionSchema, arrivalTime: z.number(), scheduledTripId: idSchema.nullable() });
-
 /** A leg with its expected train and times, which are enough to go on without a connection. */
 const trackedLegSchema = legSchema
   .extend({
-    /** The expected train, or `null` if no train is known. */
-    departure: departureSchema.nullable(),
+    /** The expected train at the leg's first station, or `null` if no train is known. */
+    departure: arrivalSchema.nullable(),
     /** Whether the rider picked `departure`. Otherwise it is the first connection, and changes with the predictions. */
     isChosen: z.boolean(),
     /** The other trains around a connection, in order of time. */
-    alternatives: z.array(departureSchema),
+    alternatives: z.array(arrivalSchema),
     /** Whether `departure` is `null` because the last train leaves before the rider reaches the platform. */
     isAfterLastTrain: z.boolean(),
     /** The walk from the previous leg, or `null` if the leg does not begin with a transfer. */
     transferSeconds: z.number().nullable(),
     /** Every station of the leg, both ends included. */
-    stops: z.array(z.object({ stationId: idSchema, arrivalTime: z.number() })).min(2),
+    stops: z.array(stopTimeSchema).min(2),
     /** The stop that the train is approaching or standing at: 0 until it departs with the rider. */
     nextStopIndex: indexSchema,
     isAtStop: z.boolean(),
@@ -59,7 +54,7 @@ export const trackingSessionSchema = z
     legs: z.array(trackedLegSchema),
     startTime: z.number(),
     /** Where and when a train that went out of service leaves the rider. */
-    interruption: z.object({ stationId: idSchema, arrivalTime: z.number() }).nullable(),
+    interruption: stopTimeSchema.nullable(),
     /** Counts the rider's changes to a later train. It is part of the notification ids, so that train is announced too. */
     revision: indexSchema,
     scheduledNotifications: z.array(scheduledNotificationSchema),
