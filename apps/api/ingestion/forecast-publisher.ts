@@ -1,9 +1,9 @@
-import { isStale, MINUTE_MS, SECOND_MS } from '@pylon/core';
+import { MINUTE_MS, SECOND_MS } from '@pylon/core';
 import type { Logger } from 'pino';
 import type { Clock } from '../clock';
 import type { FeedResponse, TrainReport, TripUpdate } from '../feeds/operator-feed';
 import type { FeedMetrics } from '../monitoring/feed-metrics';
-import { EMPTY_FORECAST } from '../predictions/forecast';
+import { EMPTY_FORECAST, isForecastLive } from '../predictions/forecast';
 import { createPredictionEngine, type PredictionEngine } from '../predictions/prediction-engine';
 import type { SharedState, StateStore } from './state-store';
 
@@ -54,9 +54,10 @@ export function createForecastPublisher(options: ForecastPublisherOptions): Fore
   }
 
   function logFeedQuality(): void {
-    const { trains, observationTime } = store.getState().forecast ?? EMPTY_FORECAST;
+    const forecast = store.getState().forecast ?? EMPTY_FORECAST;
+    const { trains, observationTime } = forecast;
     const observationAgeSeconds = observationTime && Math.round((clock() - observationTime) / SECOND_MS);
-    if (observationTime === null || isStale(observationTime, clock())) {
+    if (!isForecastLive(forecast, clock())) {
       logger.warn({ observationAgeSeconds }, 'Train positions are empty or have stopped changing');
     } else {
       logger.info({ trainCount: trains.length, observationAgeSeconds }, 'Polled train positions');

@@ -2,7 +2,6 @@ import {
   buildNetwork,
   buildSchedule,
   createPlanner,
-  isStale,
   MINUTE_MS,
   SECOND_MS,
   type Alert,
@@ -16,7 +15,7 @@ import type { Clock } from '../clock';
 import type { GtfsDataset } from '../gtfs/gtfs-dataset';
 import { getServiceDate } from '../gtfs/service-day';
 import { buildTimetable } from '../gtfs/timetable';
-import { EMPTY_FORECAST, type Forecast } from '../predictions/forecast';
+import { EMPTY_FORECAST, isForecastLive, type Forecast } from '../predictions/forecast';
 import type { FetchedRows, SharedState, StateStore } from './state-store';
 
 /** Minutes count down and scheduled trains depart even when no poll succeeds. */
@@ -61,10 +60,6 @@ function getStaticData(gtfs: GtfsDataset, time: number, previousData: StaticData
   return { gtfsVersion: gtfs.version, serviceDate, network, timetable, schedule, planner };
 }
 
-function isLive({ observationTime }: Forecast, time: number): boolean {
-  return observationTime !== null && !isStale(observationTime, time);
-}
-
 function omitIfStale<Row>(fetchedRows: FetchedRows<Row> | undefined, time: number): FetchedRows<Row> | undefined {
   return fetchedRows && time - fetchedRows.fetchTime <= MAX_INCIDENTS_AGE_MS ? fetchedRows : undefined;
 }
@@ -76,14 +71,14 @@ function buildSnapshot(state: SharedState, time: number, previousSnapshot?: Snap
     time,
     staticData: getStaticData(gtfs, time, previousSnapshot?.staticData),
     forecast,
-    isForecastLive: isLive(forecast, time),
+    isForecastLive: isForecastLive(forecast, time),
     alerts: omitIfStale(alerts, time),
     outages: omitIfStale(outages, time),
   };
 }
 
 function hasExpired(snapshot: Snapshot, time: number): boolean {
-  const hasLivenessChanged = snapshot.isForecastLive !== isLive(snapshot.forecast, time);
+  const hasLivenessChanged = snapshot.isForecastLive !== isForecastLive(snapshot.forecast, time);
   return hasLivenessChanged || Math.abs(time - snapshot.time) >= MAX_SNAPSHOT_AGE_MS;
 }
 

@@ -1,4 +1,4 @@
-import { directionSchema, segmentPerformanceSchema, stopTimeSchema, trainPositionSchema } from '@pylon/core';
+import { directionSchema, isStale, segmentPerformanceSchema, stopTimeSchema, trainPositionSchema } from '@pylon/core';
 import * as z from 'zod';
 
 const liveTrainSchema = trainPositionSchema.omit({ observedAt: true }).extend({
@@ -42,3 +42,7 @@ export const EMPTY_FORECAST: Forecast = {
   supersededTripIds: [],
   segments: [],
 };
+
+export function isForecastLive({ observationTime }: Forecast, time: number): boolean {
+  return observationTime !== null && !isStale(observationTime, time);
+}

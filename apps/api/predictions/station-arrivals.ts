@@ -2,7 +2,6 @@ import {
   getElement,
   groupBy,
   HOUR_MS,
-  isStale,
   listGroupStationIds,
   listScheduledArrivals,
   memoizeByReference,
@@ -12,7 +11,7 @@ import {
   type Network,
   type Schedule,
 } from '@pylon/core';
-import { EMPTY_FORECAST, type Forecast, type PendingRun } from './forecast';
+import { EMPTY_FORECAST, isForecastLive, type Forecast, type PendingRun } from './forecast';
 
 const SCHEDULED_HORIZON_MS = HOUR_MS;
 
@@ -39,7 +38,7 @@ interface ArrivalsQuery {
 export function listStationArrivals(sources: ArrivalSources, query: ArrivalsQuery, currentTime: number): Arrival[] {
   const { network, schedule } = sources;
   const { stationId, lineId } = query;
-  const forecast = isStale(sources.forecast.observationTime ?? 0, currentTime) ? EMPTY_FORECAST : sources.forecast;
+  const forecast = isForecastLive(sources.forecast, currentTime) ? sources.forecast : EMPTY_FORECAST;
   const stationIds = listGroupStationIds(network, stationId);
 
   const arrivals = [
