@@ -37,7 +37,7 @@ export function locateTrain(
   const candidates = filterOwnBranch(context.lines, listCandidates(context.layout, report), report.lineId, run);
   for (const destination of listDestinations(context, report, run)) {
     const candidate = endAtStation(candidates, destination.stationId);
-    const line = candidate && findLine(context.lines, destination.lineId, candidate.stationIds);
+    const line = candidate && findServingLine(context.lines, destination.lineId, candidate.stationIds);
     if (line) return { ...candidate, lineId: line.id };
   }
   return undefined;
@@ -100,7 +100,7 @@ function endAtStation(candidates: Candidate[], endStationId: string | null | und
 }
 
 /** Keeps `lineId` if that line serves either end of the path, as it does for a diverted train. */
-function findLine(lines: Line[], lineId: string | null, stationIds: string[]): Line | undefined {
+function findServingLine(lines: Line[], lineId: string | null, stationIds: string[]): Line | undefined {
   const endIds = [getElement(stationIds, 0), getElement(stationIds, -1)];
   return (
     lines.find(line => line.id === lineId && endIds.some(id => servesStation(line, id))) ??
