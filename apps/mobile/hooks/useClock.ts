@@ -1,4 +1,4 @@
-import { getMinutesUntil, SECOND_MS } from '@pylon/core';
+import { floorTime, getMinutesUntil, SECOND_MS } from '@pylon/core';
 import { useStore } from 'zustand';
 import { useDependencies } from './useDependencies';
 
@@ -14,7 +14,7 @@ export function useClockValue<Value extends string | number | boolean | null>(
 
 /** Returns the server's time in coarse steps, for building lists. A countdown uses `useMinutesUntil` in its own row. */
 export function useCurrentTime(): number {
-  return useClockValue(currentTime => currentTime - (currentTime % CURRENT_TIME_STEP_MS));
+  return useClockValue(currentTime => floorTime(currentTime, CURRENT_TIME_STEP_MS));
 }
 
 export function useMinutesUntil(time: number): number {

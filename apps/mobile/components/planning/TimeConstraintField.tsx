@@ -1,4 +1,4 @@
-import { findScheduleDay, getElement, HOUR_MS, MINUTE_MS, type TimeConstraint } from '@pylon/core';
+import { findScheduleDay, floorTime, getElement, HOUR_MS, MINUTE_MS, type TimeConstraint } from '@pylon/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DateTimeRow } from '@/components/app/DateTimeRow';
@@ -20,10 +20,6 @@ interface TimeConstraintFieldProps {
   /** Undefined to leave now. */
   value: TimeConstraint | undefined;
   onChange: (value: TimeConstraint | undefined) => void;
-}
-
-function floorTime(time: number, stepMs: number): number {
-  return time - (time % stepMs);
 }
 
 /** Offers any time up to the end of the stored timetable. */

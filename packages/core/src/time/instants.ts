@@ -17,3 +17,8 @@ export function formatIsoTime(time: number): string {
 export function getMinutesUntil(time: number, currentTime: number): number {
   return Math.max(0, Math.round((time - currentTime) / MINUTE_MS));
 }
+
+/** Rounds `time` down to a multiple of `stepMs`. */
+export function floorTime(time: number, stepMs: number): number {
+  return time - (time % stepMs);
+}
