@@ -2,6 +2,7 @@ import { getRouteKey, type Route } from '@pylon/core';
 import type { ReactElement } from 'react';
 import { NoticeBanner } from '@/components/ui/NoticeBanner';
 import { useFavorites } from '@/hooks/useStores';
+import { getFavoriteName } from '@/utils/format-trips';
 
 interface SavedRouteNoticeProps {
   route: Route;
@@ -17,7 +18,7 @@ export function SavedRouteNotice({ route, onOpenHome }: SavedRouteNoticeProps): 
     <NoticeBanner
       tone="positive"
       icon="bookmark"
-      title={`Saved as “${favorite.name}”`}
+      title={`Saved as “${getFavoriteName(favorite)}”`}
       action={{ label: 'See it on Home', onPress: onOpenHome }}
     />
   );
