@@ -1,4 +1,4 @@
-import { formatIsoTime, getElement, MAX_FAVORITE_COUNT, tripNameSchema, tripSchema, type Trip } from '@pylon/core';
+import { findTripNameError, formatIsoTime, getElement, MAX_FAVORITE_COUNT, tripSchema, type Trip } from '@pylon/core';
 import { v4 as createUuid } from 'uuid';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ServerClock } from '@/services/api/server-clock';
@@ -46,8 +46,8 @@ export function createFavoritesStore(storage: KeyValueStorage, clock: ServerCloc
     addFavorite: (trip, name) => {
       const { favorites } = get();
       if (favorites.length >= MAX_FAVORITE_COUNT) return { isAdded: false, reason: LIMIT_REASON };
-      const nameIssue = tripNameSchema.safeParse(name).error?.issues[0];
-      if (nameIssue) return { isAdded: false, reason: nameIssue.message };
+      const nameError = findTripNameError(name);
+      if (nameError !== undefined) return { isAdded: false, reason: nameError };
 
       const favorite = saveFavorite({
         ...trip,

@@ -1,4 +1,4 @@
-import { alertWindowSchema, tripNameSchema, type AlertWindow, type Trip } from '@pylon/core';
+import { alertWindowSchema, findTripNameError, type AlertWindow, type Trip } from '@pylon/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TripNameField } from '@/components/planning/TripNameField';
@@ -27,7 +27,7 @@ interface FavoriteFormProps {
 
 export function getDraftErrors({ name, alertWindow }: FavoriteDraft): Record<keyof FavoriteDraft, string | undefined> {
   return {
-    name: tripNameSchema.safeParse(name).error?.issues[0]?.message,
+    name: findTripNameError(name),
     alertWindow: alertWindowSchema.nullable().safeParse(alertWindow).error?.issues[0]?.message,
   };
 }

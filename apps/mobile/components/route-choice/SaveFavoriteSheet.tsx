@@ -1,4 +1,4 @@
-import { MAX_FAVORITE_COUNT, tripNameSchema, type Trip } from '@pylon/core';
+import { findTripNameError, MAX_FAVORITE_COUNT, type Trip } from '@pylon/core';
 import { useState, type ReactElement } from 'react';
 import { TripNameField } from '@/components/planning/TripNameField';
 import { BottomSheet } from '@/components/ui/BottomSheet';
@@ -22,7 +22,7 @@ export function SaveFavoriteSheet({ trip, onClose, onEditFavorites }: SaveFavori
   function handleChangeName(newName: string): void {
     setName(newName);
     // An empty name is an error only once the rider tries to save it.
-    setError(newName.trim() === '' ? undefined : tripNameSchema.safeParse(newName).error?.issues[0]?.message);
+    setError(newName.trim() === '' ? undefined : findTripNameError(newName));
   }
 
   function handleSave(): void {

@@ -23,6 +23,11 @@ export const tripNameSchema = z
   .max(MAX_TRIP_NAME_CODE_UNITS, { error: NAME_TOO_LONG_MESSAGE, abort: true })
   .refine(name => getTripNameLength(name) <= MAX_TRIP_NAME_LENGTH, NAME_TOO_LONG_MESSAGE);
 
+/** Returns the message for an invalid `name`, or `undefined` if it is valid. */
+export function findTripNameError(name: string): string | undefined {
+  return tripNameSchema.safeParse(name).error?.issues[0]?.message;
+}
+
 /** A ride on one train. `lineId` is one of the lines that serve it; on shared track, others do too. */
 export const legSchema = z.object({
   lineId: idSchema,
